@@ -1,0 +1,85 @@
+import { scalePixels, scaleRect, snapInside, type Picture } from './geometry';
+import type { Photo, Rect, Size } from './model';
+
+/** The three files of a photo. Only the preview and the thumbnail are ever drawn. */
+export interface Renditions {
+  copy: string;
+  preview: string;
+  thumb: string;
+}
+
+export const MAX_PHOTO_PIXELS = 250e6;
+export const MAX_PHOTO_BYTES = 200e6;
+/** A little over 50 MP, so that what cameras call 50 MP still decodes whole. */
+const MAX_DECODE_PIXELS = 52e6;
+/** Phones' GPUs refuse longer textures. */
+const MAX_DRAWN_EDGE = 8192;
+
+export function renditionNames({ id, copyName, alpha }: Photo): Renditions {
+  const extension = alpha ? 'png' : 'jpg';
+  return {
+    copy: copyName,
+    preview: `${id}-preview.${extension}`,
+    thumb: `${id}-thumb.${extension}`,
+  };
+}
+
+export const pixelsOf = ({ width, height }: Size): number => width * height;
+const longEdgeOf = ({ width, height }: Size): number => Math.max(width, height);
+
+/** Sized by the short edge, so that a cropped panorama stays sharp. Never enlarges. */
+function reduced(size: Size, shortEdge: number, maxPixels: number): Size {
+  const scale = Math.min(
+    1,
+    shortEdge / Math.min(size.width, size.height),
+    Math.sqrt(maxPixels / pixelsOf(size)),
+    MAX_DRAWN_EDGE / longEdgeOf(size),
+  );
+  return scalePixels(size, scale);
+}
+
+export const previewSize = (size: Size): Size => reduced(size, 1080, 3e6);
+export const thumbSize = (size: Size): Size => reduced(size, 200, 0.25e6);
+
+/** The long edge of an import's one decode. The picker may not know the size. */
+export const importDecodeEdge = (reported: Size | null): number =>
+  reported ? longEdgeOf(previewSize(reported)) : 2160;
+
+/**
+ * A photo's upright size. The decoded picture has the last word on proportions; the picker's
+ * figures, which may be turned or wrong, add only the scale and the exact pixel counts.
+ */
+export function uprightSize(reported: Size | null, decoded: Size): Size {
+  if (!reported) return scalePixels(decoded, 1);
+  const scale = longEdgeOf(reported) / longEdgeOf(decoded);
+  const agrees = ({ width, height }: Size): boolean =>
+    Math.abs(width / scale - decoded.width) < 1 && Math.abs(height / scale - decoded.height) < 1;
+  const turned = { width: reported.height, height: reported.width };
+  return [reported, turned].find(agrees) ?? scalePixels(decoded, Math.max(1, scale));
+}
+
+/**
+ * The long edge to decode a photo at for one tile. Android first decodes at the nearest halving
+ * that is no smaller than asked, so the memory limit is a halving too.
+ */
+export function tileDecodeEdge({ photo, region, rect }: Picture): number {
+  const scale = Math.max(rect.width / region.width, rect.height / region.height);
+  const halvings = Math.max(0, Math.ceil(Math.log2(pixelsOf(photo) / MAX_DECODE_PIXELS) / 2));
+  return Math.min(
+    Math.ceil(longEdgeOf(photo) * scale),
+    Math.floor(longEdgeOf(photo) / 2 ** halvings),
+  );
+}
+
+/** A picture's region in the pixels of its decoded photo. */
+export function tileRegion({ photo, region, rect }: Picture, decoded: Size): Rect {
+  const exact = scaleRect(region, decoded.width / photo.width, decoded.height / photo.height);
+  // Resampling 751 pixels to 750 would only blur them.
+  const length = (have: number, want: number): number =>
+    Math.abs(have - want) < 1.5 ? want : have;
+  const size = {
+    width: length(exact.width, rect.width),
+    height: length(exact.height, rect.height),
+  };
+  return snapInside({ ...exact, ...size }, decoded);
+}
