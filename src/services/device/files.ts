@@ -1,0 +1,71 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { Files } from '../types';
+
+/** plugins/withPrivacy.ts keeps this folder out of iCloud backups. */
+const PROJECTS = 'drafts';
+const EXPORTS = 'Exports';
+/** Ours, and the ones that the picker and the manipulator fill. */
+const CACHE_FOLDERS = [EXPORTS, 'ImagePicker', 'ImageManipulator'];
+
+// Resolved on every use, because iOS moves the document folder when the app is updated.
+const folderAt = (...path: string[]): Directory => new Directory(Paths.document, PROJECTS, ...path);
+
+const entriesOf = (folder: Directory): (File | Directory)[] => (folder.exists ? folder.list() : []);
+
+function erase(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+function newFile(folder: Directory, name: string): File {
+  folder.create({ intermediates: true, idempotent: true });
+  return new File(folder, name);
+}
+
+export const files: Files = {
+  async store(uri, folder, name) {
+    const target = newFile(folderAt(folder), name);
+    await new File(uri).copy(target);
+    return target.uri;
+  },
+
+  async locate(folder, name) {
+    const file = new File(folderAt(folder), name);
+    return file.exists ? file.uri : null;
+  },
+
+  folders: async () =>
+    entriesOf(folderAt()).flatMap((entry) => (entry instanceof Directory ? entry.name : [])),
+  list: async (folder) => entriesOf(folderAt(folder)).map((entry) => entry.name),
+  remove: async (folder, name) => erase(new File(folderAt(folder), name)),
+  removeFolder: async (folder) => erase(folderAt(folder)),
+
+  async label(uri, name) {
+    const target = newFile(new Directory(Paths.cache, EXPORTS), name);
+    await new File(uri).move(target, { overwrite: true });
+    return target.uri;
+  },
+
+  async discard(uri) {
+    // Android's picker can hand over the gallery's own URI, and that photo is not ours to delete.
+    if (uri.startsWith(Paths.cache.uri)) erase(new File(uri));
+  },
+
+  async clearCache() {
+    for (const name of CACHE_FOLDERS) erase(new Directory(Paths.cache, name));
+  },
+
+  // Both are typed as numbers, but the native side gives null when it cannot tell.
+  size: async (uri) => new File(uri).size ?? 0,
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
+
+  async read(uri, offset, length) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+};

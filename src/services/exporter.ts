@@ -1,0 +1,93 @@
+import pLimit from 'p-limit';
+import type { View } from 'react-native';
+
+import { wholeOf, type Scene } from '@/collage/geometry';
+import type { Size } from '@/collage/model';
+import { exportName } from '@/collage/names';
+import { pixelsOf } from '@/collage/renditions';
+
+import type { Darkroom } from './darkroom';
+import { withDeadline } from './deadline';
+import { diagnose, ensureRoom, ensureWhole } from './disk';
+import { Failure, ignore } from './failure';
+import type { Tiles } from './tiles';
+import type { Destination, Services } from './types';
+
+const QUALITY = 0.92;
+/** Tiles, the capture, the result and the gallery's copy of it, at their worst. */
+const BYTES_PER_PIXEL = 4;
+
+/** How far the bar has come after each step. From `saving` on there is no cancelling. */
+export const PROGRESS = { started: 0.05, tiled: 0.55, captured: 0.8, saving: 0.95 } as const;
+
+interface ExportJob {
+  scene: Scene;
+  tiles: Tiles;
+  signal: AbortSignal;
+  /** Lays the tiles out off screen, and resolves with that view once all of them show. */
+  present(tiles: Map<number, string>): Promise<View>;
+  onProgress(fraction: number): void;
+}
+
+export interface Exported {
+  /** The named file in the cache, for sharing. */
+  uri: string;
+  destination: Destination;
+}
+
+/** Resolves with null if the job was cancelled. Jobs run one at a time. */
+export type Exporter = (job: ExportJob) => Promise<Exported | null>;
+
+export function createExporter(
+  { files, capture, gallery, system }: Services,
+  darkroom: Darkroom,
+): Exporter {
+  const inTurn = pLimit(1);
+  const usedNames = new Set<string>();
+
+  /** A capture is a few pixels too large. It is cropped, since resizing would blur all of it. */
+  async function photograph(view: View, size: Size, onCaptured: () => void): Promise<string> {
+    const shot = await withDeadline(capture.take(view));
+    try {
+      await ensureWhole(files, shot.uri, 'jpeg');
+      onCaptured();
+      return await darkroom.develop(shot.uri, undefined, async (decoded) => {
+        if (decoded.width < size.width || decoded.height < size.height) {
+          throw new Error(`The capture is only ${decoded.width}×${decoded.height}`);
+        }
+        return decoded.cut(wholeOf(size), size, { format: 'jpeg', quality: QUALITY });
+      });
+    } finally {
+      shot.release();
+    }
+  }
+
+  const run: Exporter = async ({ scene, tiles, signal, present, onProgress }) => {
+    if (!(await gallery.requestAccess())) throw new Failure('galleryDenied');
+    await ensureRoom(files, pixelsOf(scene.size) * BYTES_PER_PIXEL);
+
+    const perTile = (PROGRESS.tiled - PROGRESS.started) / scene.pictures.length;
+    const cut = await tiles.cut(scene.pictures, signal, (done) =>
+      onProgress(PROGRESS.started + done * perTile),
+    );
+    if (signal.aborted) return null;
+    const view = await withDeadline(present(cut));
+    if (signal.aborted) return null;
+    const picture = await photograph(view, scene.size, () => onProgress(PROGRESS.captured));
+    if (signal.aborted) {
+      await files.discard(picture).catch(ignore);
+      return null;
+    }
+
+    onProgress(PROGRESS.saving);
+    const name = exportName(system.now(), usedNames);
+    usedNames.add(name);
+    const uri = await files.label(picture, name);
+    return { uri, destination: await withDeadline(gallery.save(uri)) };
+  };
+
+  return (job) =>
+    inTurn(run, job).catch(async (error: unknown) => {
+      throw await diagnose(files, error);
+    });
+}

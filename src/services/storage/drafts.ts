@@ -1,0 +1,81 @@
+import type { Project } from '@/collage/model';
+import { nameProblem, uniqueName } from '@/collage/names';
+import { isProject } from '@/collage/record';
+import { t } from '@/i18n';
+
+import { diagnose } from '../disk';
+import { Failure, ignore } from '../failure';
+import type { Services } from '../types';
+import type { Records } from './records';
+import { fileNamesOf, tidyProject } from './tidy';
+import type { Storage } from './types';
+
+type Drafts = Pick<Storage, 'save' | 'rename' | 'duplicate' | 'remove'>;
+
+/**
+ * Changes to drafts. Each takes effect at one write of one key: files come before it and
+ * clean-up after it, so stopping anywhere leaves a draft wholly old or wholly new.
+ */
+export function createDrafts({ files, system }: Services, records: Records): Drafts {
+  async function open(id: string): Promise<Project> {
+    const { draft } = await records.read(id);
+    if (isProject(draft)) return draft;
+    throw new Failure(draft?.problem ?? 'unreadable');
+  }
+
+  async function freeName(wanted: string, ownId: string): Promise<string> {
+    if (nameProblem(wanted)) throw new Error('Refused an invalid name');
+    const pairs = await records.readAll();
+    const others = pairs.flatMap(({ draft }) =>
+      draft?.name && draft.id !== ownId ? draft.name : [],
+    );
+    return uniqueName(wanted, others);
+  }
+
+  async function commit(project: Project): Promise<Project> {
+    const stamped = { ...project, updatedAt: system.now().toISOString() };
+    await records.write('draft', stamped);
+    return stamped;
+  }
+
+  return {
+    async save(project, wanted) {
+      const name = wanted === project.name ? wanted : await freeName(wanted, project.id);
+      const saved = await commit({ ...project, name, revision: project.revision + 1 });
+      await records.erase('recovery', project.id).catch(ignore);
+      return saved;
+    },
+
+    rename: async (id, name) => commit({ ...(await open(id)), name: await freeName(name, id) }),
+
+    async duplicate(originalId) {
+      const original = await open(originalId);
+      const id = system.newId();
+      const name = await freeName(original.name ?? t('draft.unnamed'), id);
+      try {
+        for (const fileName of fileNamesOf(original)) {
+          const uri = await files.locate(originalId, fileName);
+          if (uri) await files.store(uri, id, fileName);
+        }
+        return await commit({
+          ...original,
+          id,
+          name,
+          revision: 1,
+          createdAt: system.now().toISOString(),
+        });
+      } catch (error) {
+        // Diagnosed first, because the clean-up frees the space that shows a full disk.
+        const failure = await diagnose(files, error);
+        await tidyProject(records, files, id).catch(ignore);
+        throw failure;
+      }
+    },
+
+    async remove(id) {
+      await records.erase('recovery', id);
+      await records.erase('draft', id);
+      await files.removeFolder(id).catch(ignore);
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
+
+import type { Picture } from '@/collage/geometry';
+import { pixelsOf, tileDecodeEdge, tileRegion } from '@/collage/renditions';
+
+import { encodingFor, type Darkroom } from './darkroom';
+import { diagnose } from './disk';
+import { Failure, ignore } from './failure';
+import type { Files } from './types';
+
+const TILE_QUALITY = 0.98;
+/** Two of the largest canvases: the collage as it is, and as it was an edit ago. */
+const CACHE_PIXELS = 2 * 4096 ** 2;
+
+/** Cuts each picture from its private copy at exactly the drawn size, and remembers recent tiles. */
+export interface Tiles {
+  /** The tiles' files by cell. Once aborted it starts no more, and the result is incomplete. */
+  cut(
+    pictures: readonly Picture[],
+    signal: AbortSignal,
+    onProgress?: (done: number) => void,
+  ): Promise<Map<number, string>>;
+  /** Resolves when no tile is being cut. */
+  settled(): Promise<unknown>;
+}
+
+const keyOf = ({ photo, region, rect }: Picture): string =>
+  [photo.id, region.x, region.y, region.width, region.height, rect.width, rect.height].join();
+
+export function createTiles(files: Files, darkroom: Darkroom, folder: string): Tiles {
+  const cutting = new Map<string, Promise<string>>();
+  const ready = new LRUCache<string, string>({
+    maxSize: CACHE_PIXELS,
+    dispose: (uri) => void files.discard(uri).catch(ignore),
+  });
+
+  async function make(picture: Picture): Promise<string> {
+    const { cell, photo, rect } = picture;
+    const copy = await files.locate(folder, photo.copyName);
+    if (!copy) throw new Failure('photoMissing', { cell });
+    const known = ready.get(keyOf(picture));
+    // The system may empty the cache at any time.
+    if (known && (await files.size(known)) > 0) return known;
+    try {
+      const uri = await darkroom.develop(copy, tileDecodeEdge(picture), (decoded) =>
+        decoded.cut(tileRegion(picture, decoded), rect, encodingFor(photo, TILE_QUALITY)),
+      );
+      ready.set(keyOf(picture), uri, { size: pixelsOf(rect) });
+      return uri;
+    } catch (cause) {
+      throw new Failure((await diagnose(files, cause, 'photoUnreadable')).kind, { cause, cell });
+    }
+  }
+
+  function tileFor(picture: Picture): Promise<string> {
+    const key = keyOf(picture);
+    const tile = cutting.get(key) ?? make(picture).finally(() => cutting.delete(key));
+    cutting.set(key, tile);
+    return tile;
+  }
+
+  return {
+    async cut(pictures, signal, onProgress) {
+      const tiles = new Map<number, string>();
+      const limit = pLimit(darkroom.parallel);
+      try {
+        await limit.map(pictures, async (picture) => {
+          if (signal.aborted) return;
+          tiles.set(picture.cell, await tileFor(picture));
+          onProgress?.(tiles.size);
+        });
+      } finally {
+        limit.clearQueue();
+      }
+      return tiles;
+    },
+    settled: () => Promise.allSettled([...cutting.values()]),
+  };
+}
