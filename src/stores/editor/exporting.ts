@@ -1,0 +1,91 @@
+import type { View } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Scene } from '@/collage/geometry';
+import { PROGRESS, type Exported, type Exporter } from '@/services/exporter';
+import { asFailure, type Failure } from '@/services/failure';
+import type { Tiles } from '@/services/tiles';
+
+export type ExportStatus =
+  | { phase: 'running'; progress: number }
+  | { phase: 'saved'; exported: Exported }
+  | { phase: 'failed'; failure: Failure };
+
+/** What the off-screen view is to draw, and how it answers. */
+export interface Staging {
+  serial: number;
+  scene: Scene;
+  tiles: Map<number, string>;
+  onReady(view: View): void;
+  onFail(error: Failure): void;
+}
+
+export interface ExportState {
+  status: ExportStatus;
+  staging: Staging | null;
+  /** Exports still at work, cancelled ones that have yet to stop included. */
+  unfinished: number;
+  /** Resolves with null if it fails, is cancelled, or another export is still running. */
+  start(scene: Scene): Promise<Exported | null>;
+  cancel(): void;
+}
+
+export const canCancel = (status: ExportStatus): boolean =>
+  status.phase === 'running' && status.progress < PROGRESS.saving;
+
+export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<ExportState> {
+  let running: AbortController | null = null;
+  let serial = 0;
+
+  return createStore<ExportState>((set, get) => ({
+    status: { phase: 'running', progress: 0 },
+    staging: null,
+    unfinished: 0,
+
+    async start(scene) {
+      if (running) return null;
+      const { signal } = (running = new AbortController());
+      const report = (status: ExportStatus): void => {
+        if (!signal.aborted) set({ status });
+      };
+      let staging: Staging | null = null;
+
+      set({ unfinished: get().unfinished + 1 });
+      report({ phase: 'running', progress: PROGRESS.started });
+      try {
+        const exported = await exporter({
+          scene,
+          tiles,
+          signal,
+          onProgress: (progress) => report({ phase: 'running', progress }),
+          present: (cut) =>
+            new Promise((onReady, onFail) => {
+              staging = { serial: ++serial, scene, tiles: cut, onReady, onFail };
+              set({ staging });
+            }),
+        });
+        if (exported) report({ phase: 'saved', exported });
+        return exported;
+      } catch (error) {
+        report({ phase: 'failed', failure: asFailure(error) });
+        return null;
+      } finally {
+        if (get().staging === staging) set({ staging: null });
+        set({ unfinished: get().unfinished - 1 });
+        // Aborting silences the tiles that are still being cut after one of them failed.
+        if (running?.signal === signal) {
+          running.abort();
+          running = null;
+        }
+      }
+    },
+
+    cancel() {
+      if (!canCancel(get().status)) return;
+      running?.abort();
+      running = null;
+      // The stage may be gone before it answers, and the next export must not wait for it.
+      get().staging?.onFail(asFailure(null));
+    },
+  }));
+}

@@ -1,0 +1,121 @@
+import pLimit from 'p-limit';
+
+import { fillSlot, importLimit, reserveSlots, strike } from '@/collage/workspace';
+import { t } from '@/i18n';
+import { diagnose } from '@/services/disk';
+import { asFailure, type Failure } from '@/services/failure';
+import { importPhoto } from '@/services/importPhoto';
+import type { PickedPhoto } from '@/services/types';
+
+import type { Runtime } from '../runtime';
+import type { EditorStore } from './state';
+
+export interface Skipped {
+  name: string;
+  failure: Failure;
+}
+
+export interface Importing {
+  /** Opens the picker, if it may, and resolves with what was picked. */
+  pick(): Promise<PickedPhoto[]>;
+  /** Puts photos in the strip, and resolves with those that could not be. */
+  take(picked: PickedPhoto[]): Promise<Skipped[]>;
+  recheckAccess(): Promise<void>;
+}
+
+interface Neighbours {
+  notify(text: string): void;
+  beforePicker(): Promise<void>;
+  closed: AbortSignal;
+}
+
+export function createImporting(
+  store: EditorStore,
+  { picker, files, darkroom, system }: Runtime,
+  { notify, beforePicker, closed }: Neighbours,
+): Importing {
+  const { getState, setState } = store;
+  // One more than can decode, so that copying one photo's files overlaps decoding the next.
+  const limit = pLimit(darkroom.parallel + 1);
+
+  async function importOne(picked: PickedPhoto, id: string): Promise<Failure | null> {
+    try {
+      if (closed.aborted) throw new Error('The editor has closed');
+      const { photo, uris } = await importPhoto(files, darkroom, {
+        picked,
+        id,
+        folder: getState().project.id,
+      });
+      setState((state) => ({
+        workspace: fillSlot(state.workspace, photo),
+        uris: { ...state.uris, [id]: uris },
+      }));
+      return null;
+    } catch (error) {
+      setState(({ workspace }) => ({ workspace: strike(workspace, id) }));
+      return asFailure(error);
+    }
+  }
+
+  return {
+    async pick() {
+      if (getState().picking) return [];
+      const room = importLimit(getState().workspace);
+      // To the system picker, a limit of 0 would mean no limit.
+      if (room === 0) {
+        notify(t('hint.stripFull'));
+        return [];
+      }
+      setState({ picking: true });
+      try {
+        const granted = await picker.requestAccess();
+        setState({ accessDenied: !granted });
+        if (!granted) {
+          system.announce(t('strip.denied'));
+          return [];
+        }
+        await beforePicker();
+        return await picker.pick(room);
+      } catch (error) {
+        throw await diagnose(files, error, 'picker');
+      } finally {
+        setState({ picking: false });
+      }
+    },
+
+    async take(all) {
+      if (all.length === 0) return [];
+      const jobs = all
+        .slice(0, importLimit(getState().workspace))
+        .map((picked) => ({ picked, id: system.newId() }));
+      const workspace = reserveSlots(
+        getState().workspace,
+        jobs.map(({ id }) => id),
+      );
+      setState({ workspace, notice: null });
+      if (jobs.length < all.length) {
+        notify(
+          importLimit(workspace) === 0
+            ? t('hint.stripFull')
+            : t('hint.capped', { count: jobs.length }),
+        );
+      }
+
+      const results = await limit.map(jobs, async ({ picked, id }, index): Promise<Skipped[]> => {
+        const failure = await importOne(picked, id);
+        return failure
+          ? [{ name: picked.name ?? t('strip.unnamedFile', { photo: index + 1 }), failure }]
+          : [];
+      });
+      if (closed.aborted) return [];
+      const skipped = results.flat();
+      const count = jobs.length - skipped.length;
+      if (count > 0) system.announce(t('done.added', { count }));
+      return skipped;
+    },
+
+    async recheckAccess() {
+      if (getState().accessDenied) setState({ accessDenied: !(await picker.hasAccess()) });
+    },
+  };
+}

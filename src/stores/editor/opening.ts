@@ -1,0 +1,48 @@
+import { blankCollage } from '@/collage/edits';
+import type { Content, Project, Setup } from '@/collage/model';
+import { newProject } from '@/collage/project';
+import type { Renditions } from '@/collage/renditions';
+import type { PickedPhoto } from '@/services/types';
+
+import type { Runtime } from '../runtime';
+
+/** What an editor starts from. */
+export interface Opening {
+  project: Project;
+  /** What unsaved changes are measured against. Null for recovered work that was never saved. */
+  saved: Content | null;
+  /** Each photo's files by its id; null if they are missing. */
+  uris: Record<string, Renditions | null>;
+  /** Photos to import straight away. */
+  picked?: PickedPhoto[];
+}
+
+export function openNew({ system, settings }: Runtime, setup: Setup): Opening {
+  const collage = blankCollage(setup, settings.getState().settings.spacingPx);
+  const project = newProject(system.newId(), system.now(), collage);
+  return { project, saved: project, uris: {} };
+}
+
+export async function openStored(
+  { storage }: Runtime,
+  project: Project,
+  saved: Content | null,
+): Promise<Opening> {
+  const located = await Promise.all(
+    project.photos.map(
+      async (photo) => [photo.id, await storage.locatePhoto(project.id, photo)] as const,
+    ),
+  );
+  return { project, saved, uris: Object.fromEntries(located) };
+}
+
+/**
+ * The project whose picker was open when Android closed the app, with what was picked. It is the
+ * newest recovery record, since one is written just before the picker opens.
+ */
+export async function openInterrupted(runtime: Runtime): Promise<Opening | null> {
+  const picked = await runtime.picker.interrupted();
+  if (picked.length === 0) return null;
+  const [latest] = (await runtime.storage.list()).recoveries;
+  return latest ? { ...(await openStored(runtime, latest.project, latest.saved)), picked } : null;
+}
