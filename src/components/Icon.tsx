@@ -1,0 +1,28 @@
+import Feather from '@expo/vector-icons/Feather';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ReactElement } from 'react';
+
+import type { Tone } from '@/constants/palettes';
+import { usePalette } from '@/context/theme';
+
+export type IconName = keyof typeof Feather.glyphMap | 'broken-image';
+
+export const ICON_FONTS = { ...Feather.font, ...MaterialIcons.font };
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  /** For marks over a photo, which do not follow the theme. */
+  color?: string;
+}
+
+export function Icon({ name, size = 20, tone = 'text', color }: Props): ReactElement {
+  const colors = usePalette();
+  const look = { size, color: color ?? colors[tone], 'aria-hidden': true };
+  return name === 'broken-image' ? (
+    <MaterialIcons name={name} {...look} />
+  ) : (
+    <Feather name={name} {...look} />
+  );
+}

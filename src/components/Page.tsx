@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+
+interface Props {
+  children: ReactNode;
+  footer?: ReactNode;
+  /** When it changes, the page starts again from the top. */
+  subject?: string;
+}
+
+/** A screen's scrolling column, with its main button held in view beneath it. */
+export function Page({ children, footer, subject }: Props): ReactElement {
+  const clear = { paddingBottom: Math.max(useSafeAreaInsets().bottom + SPACE.xs, SPACE.md) };
+  return (
+    <>
+      <ScrollView
+        key={subject}
+        contentContainerStyle={[styles.column, styles.body, !footer && clear]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.column, styles.footer, clear]}>{footer}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.md,
+  },
+  body: { paddingVertical: SPACE.md, gap: 20 },
+  footer: { paddingTop: SPACE.sm },
+});

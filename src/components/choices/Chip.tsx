@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { themed, usePalette } from '@/context/theme';
+
+import { Text } from '../Text';
+import { Choice } from './Choice';
+
+export const GLYPH_BOX = { width: 24, height: 24 };
+export const CHIP_GAP = 6;
+
+interface Props {
+  title: string;
+  name?: string;
+  chosen: boolean;
+  onPress(): void;
+  glyph(color: string): ReactNode;
+}
+
+export function Chip({ title, name = title, chosen, onPress, glyph }: Props): ReactElement {
+  const styles = useStyles();
+  const tone = chosen ? 'onAccent' : 'muted';
+  const color = usePalette()[tone];
+  return (
+    <Choice
+      name={name}
+      chosen={chosen}
+      onPress={onPress}
+      style={[styles.chip, chosen && styles.chosen]}
+    >
+      <View style={styles.glyph}>{glyph(color)}</View>
+      <Text variant="note" weight={chosen ? 'semibold' : 'medium'} tone={tone}>
+        {title}
+      </Text>
+    </Choice>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  chip: {
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: 9,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.fill,
+  },
+  chosen: { backgroundColor: colors.accent },
+  glyph: { ...GLYPH_BOX, alignItems: 'center', justifyContent: 'center' },
+}));

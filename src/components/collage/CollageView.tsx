@@ -1,0 +1,47 @@
+import type { ComponentType, ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Picture, Scene } from '@/collage/geometry';
+
+import { PictureView, type PictureProps, type PictureSource } from './PictureView';
+
+interface Props extends Pick<PictureProps, 'scale' | 'onShown' | 'onBroken'> {
+  scene: Scene;
+  background: string;
+  sourceOf(picture: Picture): PictureSource | null;
+  Drawer?: ComponentType<PictureProps>;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The one view of a collage, on screen and in the export: a background, the pictures, nothing else. */
+export function CollageView({
+  scene,
+  scale,
+  background,
+  sourceOf,
+  Drawer = PictureView,
+  style,
+  ...events
+}: Props): ReactElement {
+  const { width, height } = scene.size;
+  return (
+    <View
+      style={[{ width: width * scale, height: height * scale, backgroundColor: background }, style]}
+    >
+      {scene.pictures.map((picture) => {
+        const source = sourceOf(picture);
+        return (
+          source && (
+            <Drawer
+              key={picture.cell}
+              picture={picture}
+              source={source}
+              scale={scale}
+              {...events}
+            />
+          )
+        );
+      })}
+    </View>
+  );
+}
