@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+
+import type { Setup } from '@/collage/model';
+import { isProject } from '@/collage/record';
+import { ask } from '@/components/overlays/ask';
+import { useRuntime } from '@/context/runtime';
+import { t } from '@/i18n';
+import { Failure } from '@/services/failure';
+import type { Recovery } from '@/services/storage';
+import { openNew, openStored, type Opening } from '@/stores/editor/opening';
+import type { LibraryState } from '@/stores/library';
+import { showFailure } from '@/stores/toast';
+
+import { nameOf } from '../labels';
+
+/** The version of a project to continue with, if any. */
+type Chooser = (library: LibraryState, id: string) => Promise<Recovery | undefined>;
+
+const unsavedVersion: Chooser = async (library, id) => (await library.find(id)).recoveries[0];
+
+/** The saved draft, unless it has unsaved changes and the user wants those. */
+const eitherVersion: Chooser = async (library, id) => {
+  const {
+    drafts: [draft],
+    recoveries: [recovery],
+  } = await library.find(id);
+  if (!draft || !isProject(draft)) throw new Failure(draft?.problem ?? 'unreadable');
+  if (recovery) {
+    const answer = await ask(
+      { title: t('recovery.whichTitle'), body: t('recovery.whichBody', { name: nameOf(draft) }) },
+      [
+        { value: 'unsaved', label: t('recovery.keepChanges'), kind: 'primary' },
+        { value: 'saved', label: t('recovery.openSaved'), kind: 'danger' },
+      ],
+    );
+    if (answer !== 'saved') return answer && recovery;
+    await library.discardRecovery(id);
+  }
+  return { project: draft, saved: draft };
+};
+
+interface Openers {
+  start(setup: Setup): void;
+  resume(id: string): void;
+  open(id: string): void;
+}
+
+/** Home's three ways into the editor. */
+export function useOpeners(onOpen: (opening: Opening) => void): Openers {
+  const runtime = useRuntime();
+  return useMemo(() => {
+    async function enter(choose: Chooser, id: string): Promise<void> {
+      const version = await choose(runtime.library.getState(), id);
+      if (version) onOpen(await openStored(runtime, version.project, version.saved));
+    }
+    return {
+      start: (setup) => onOpen(openNew(runtime, setup)),
+      resume: (id) => void enter(unsavedVersion, id).catch(showFailure),
+      open: (id) => void enter(eitherVersion, id).catch(showFailure),
+    };
+  }, [runtime, onOpen]);
+}

@@ -1,0 +1,135 @@
+import { Image } from 'expo-image';
+import { memo, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { timesPlaced } from '@/collage/edits';
+import { collageOf } from '@/collage/workspace';
+import { Icon } from '@/components/Icon';
+import { Press } from '@/components/Press';
+import { Text } from '@/components/Text';
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { OVER_PHOTO } from '@/constants/palettes';
+import { useEditor, useSession } from '@/context/session';
+import { themed, usePalette } from '@/context/theme';
+import { t } from '@/i18n';
+
+import { useSwipeAway } from '../../hooks/useSwipeAway';
+import { useTapGuard } from '../../hooks/useTapGuard';
+
+/** Around each thumbnail, for the ring that marks the chosen one. */
+export const RING_ROOM = SPACE.xs;
+const ACTIONS = [{ name: 'remove', label: t('strip.remove') }];
+
+function nameOf(photo: number, total: number, times: number): string {
+  const name = t('strip.photo', { photo, total });
+  if (times === 0) return name;
+  const often =
+    [t('strip.placedOnce'), t('strip.placedTwice')][times - 1] ?? t('strip.placedOften', { times });
+  return `${name}, ${often}`;
+}
+
+interface Props {
+  id: string;
+  ready: boolean;
+  position: number;
+  total: number;
+  side: number;
+}
+
+export const Thumbnail = memo(function Thumbnail({
+  id,
+  ready,
+  position,
+  total,
+  side,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { accent } = usePalette();
+  const session = useSession();
+  const uri = useEditor(({ uris }) => uris[id]?.thumb);
+  const selected = useEditor(({ selectedPhotoId }) => selectedPhotoId === id);
+  const times = useEditor(({ workspace }) => timesPlaced(collageOf(workspace), id));
+  const guard = useTapGuard();
+  const swipe = useSwipeAway(id, ready, guard);
+
+  return (
+    <GestureDetector gesture={swipe.gesture} touchAction="pan-x">
+      <Animated.View style={swipe.style}>
+        <Press
+          aria-label={nameOf(position, total, times)}
+          aria-pressed={selected}
+          accessibilityState={{ selected }}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={() => session.removePhoto(id)}
+          disabled={!ready}
+          onPress={() => guard.allowsTap() && session.select(id)}
+          style={[styles.ring, selected && styles.selected]}
+        >
+          <View style={[styles.photo, { width: side, height: side }]}>
+            {!ready && <ActivityIndicator aria-hidden color={accent} />}
+            {ready && !uri && <Icon name="broken-image" tone="muted" size={24} />}
+            {uri && (
+              <Image
+                source={{ uri }}
+                cachePolicy="memory"
+                loading="eager"
+                draggable={false}
+                accessibilityLabel=""
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+            {times > 0 && (
+              <View style={[styles.badge, styles.count]}>
+                <Text
+                  variant="caption"
+                  weight="semibold"
+                  allowFontScaling={false}
+                  style={styles.digits}
+                >
+                  {times}
+                </Text>
+              </View>
+            )}
+            {selected && (
+              <View style={[styles.badge, styles.tick]}>
+                <Icon name="check" size={12} tone="onAccent" />
+              </View>
+            )}
+          </View>
+        </Press>
+      </Animated.View>
+    </GestureDetector>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  ring: {
+    padding: RING_ROOM - 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.lg,
+  },
+  selected: { borderColor: colors.accent },
+  photo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.fill,
+    pointerEvents: 'none',
+  },
+  badge: {
+    position: 'absolute',
+    right: 3,
+    minWidth: 20,
+    minHeight: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  count: { bottom: 3, paddingHorizontal: SPACE.xs, backgroundColor: OVER_PHOTO.shade },
+  digits: { color: OVER_PHOTO.light },
+  tick: { top: 3, borderWidth: 1.5, borderColor: colors.onAccent, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,35 @@
+import { changeLayout, filledCells } from '@/collage/edits';
+import type { Layout } from '@/collage/model';
+import { collageOf } from '@/collage/workspace';
+import { SessionContext } from '@/context/session';
+import { t } from '@/i18n';
+import type { Session } from '@/stores/editor/session';
+import { isCovered, overlayStore, raise } from '@/stores/overlays';
+
+import { AdjustSheet } from '../components/adjust/AdjustSheet';
+import { LayoutSheet } from '../components/LayoutSheet';
+
+/** The sheet tries layouts on the collage as it stands, and only Apply makes an undo step. */
+export async function openLayout(session: Session): Promise<void> {
+  if (isCovered(overlayStore.getState())) return;
+  const { store } = session;
+  store.setState(({ workspace }) => ({ trialLayout: collageOf(workspace) }));
+  const layout = await raise<Layout>((close) => (
+    <SessionContext value={session}>
+      <LayoutSheet close={close} />
+    </SessionContext>
+  ));
+  if (layout) session.edit(changeLayout(layout));
+  store.setState({ trialLayout: null, sheetTop: null });
+}
+
+export function openAdjust(session: Session, swapping = false): void {
+  if (filledCells(collageOf(session.store.getState().workspace)).length === 0) {
+    return session.notify(t('hint.nothingToAdjust'));
+  }
+  void raise((close) => (
+    <SessionContext value={session}>
+      <AdjustSheet startSwapping={swapping} close={close} />
+    </SessionContext>
+  ));
+}

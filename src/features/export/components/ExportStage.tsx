@@ -1,0 +1,78 @@
+import { useRef, type ReactElement } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Picture } from '@/collage/geometry';
+import { CollageView } from '@/components/collage/CollageView';
+import { useSession } from '@/context/session';
+import { Failure } from '@/services/failure';
+import type { Staging } from '@/stores/editor/exporting';
+
+import { useExportBackground } from '../hooks/useExportBackground';
+
+function FullSize({
+  staging: { scene, tiles, onReady, onFail },
+}: {
+  staging: Staging;
+}): ReactElement {
+  const background = useExportBackground();
+  const view = useRef<View>(null);
+  // A set, because an image can report that it is shown more than once.
+  const shown = useRef(new Set<number>());
+  const scale = 1 / PixelRatio.get();
+
+  const onShown = ({ cell }: Picture): void => {
+    shown.current.add(cell);
+    // An image reports just before it is painted.
+    if (shown.current.size === scene.pictures.length)
+      requestAnimationFrame(() => view.current && onReady(view.current));
+  };
+
+  // Padded to whole points, so that no platform's rounding can cost a pixel. The export crops it.
+  const padded = {
+    width: Math.ceil(scene.size.width * scale),
+    height: Math.ceil(scene.size.height * scale),
+  };
+
+  return (
+    <View aria-hidden style={styles.wings}>
+      <View
+        ref={view}
+        testID="export-stage"
+        collapsable={false}
+        style={[padded, { backgroundColor: background }]}
+      >
+        <CollageView
+          scene={scene}
+          scale={scale}
+          background={background}
+          sourceOf={({ cell }) => {
+            const uri = tiles.get(cell);
+            return uri ? { uri, cut: true } : null;
+          }}
+          onShown={onShown}
+          onBroken={({ cell }) => onFail(new Failure('photoUnreadable', { cell }))}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Draws the collage off screen, one point to a pixel ratio's worth of pixels, while it is exported. */
+export function ExportStage(): ReactElement | null {
+  const staging = useStore(useSession().exporting, (state) => state.staging);
+  return staging && <FullSize key={staging.serial} staging={staging} />;
+}
+
+const styles = StyleSheet.create({
+  // Moved by a transform: a large `left` would enter the layout's rounding and shift cells.
+  wings: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    transform: [{ translateX: -8 }],
+  },
+});

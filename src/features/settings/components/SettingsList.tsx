@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LONG_EDGES } from '@/collage/settings';
+import { Segments } from '@/components/choices/Segments';
+import { Icon } from '@/components/Icon';
+import { Page } from '@/components/Page';
+import { SETUP_PARTS } from '@/components/pickers/SetupPicker';
+import { SpacingSlider } from '@/components/pickers/SpacingSlider';
+import { ThemePicker } from '@/components/pickers/ThemePicker';
+import { Row, RowGroup } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { APP_VERSION } from '@/constants/version';
+import { useRuntime, useSettings } from '@/context/runtime';
+import { t } from '@/i18n';
+
+import { deleteAllDrafts } from '../flows/deleteAll';
+import { DefaultRow } from './DefaultRow';
+import { SwitchRow } from './SwitchRow';
+
+const SIZES = LONG_EDGES.map((value) => ({ value, title: t('common.pixels', { value }) }));
+
+export function SettingsList({ onRetake }: { onRetake(): void }): ReactElement {
+  const runtime = useRuntime();
+  const { settings, change } = useSettings((state) => state);
+  return (
+    <Page>
+      <Section title={t('settings.appearance')}>
+        <RowGroup>
+          <View style={styles.inset}>
+            <ThemePicker value={settings.theme} onChange={(theme) => void change({ theme })} />
+          </View>
+          <SwitchRow
+            icon="eye"
+            title={t('settings.highContrast')}
+            value={settings.highContrast}
+            onChange={(highContrast) => void change({ highContrast })}
+          />
+        </RowGroup>
+      </Section>
+
+      <Section title={t('settings.newCollages')}>
+        <RowGroup>
+          {SETUP_PARTS.map((part) => (
+            <DefaultRow key={part} part={part} />
+          ))}
+          <Row icon="columns" title={t('setup.spacing')}>
+            <SpacingSlider
+              value={settings.spacingPx}
+              onChange={(spacingPx) => void change({ spacingPx })}
+            />
+          </Row>
+          <Row icon="help-circle" title={t('settings.retake')} onPress={onRetake}>
+            <Icon name="chevron-right" tone="muted" />
+          </Row>
+        </RowGroup>
+      </Section>
+
+      <Section title={t('settings.longEdge')}>
+        <RowGroup>
+          <View style={styles.inset}>
+            <Segments
+              label={t('settings.longEdge')}
+              options={SIZES}
+              value={settings.exportLongEdge}
+              onChange={(exportLongEdge) => void change({ exportLongEdge })}
+            />
+          </View>
+        </RowGroup>
+      </Section>
+
+      <Section title={t('settings.data')}>
+        <RowGroup>
+          <Row
+            icon="shield"
+            title={t('settings.privacy')}
+            detail={t('settings.about', { version: APP_VERSION })}
+          />
+          <Row
+            danger
+            icon="trash-2"
+            title={t('settings.deleteAll')}
+            onPress={() => void deleteAllDrafts(runtime)}
+          />
+        </RowGroup>
+      </Section>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { padding: 12 },
+});
