@@ -1,0 +1,38 @@
+import './frame.css';
+
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/app/createApp';
+import type { Routes } from '@/app/routes';
+import { imaging as realImaging } from '@/services/device/imaging';
+
+import { standInForBack } from './input/back';
+import { supportKeyboard } from './input/keyboard';
+import { supportMouse } from './input/mouse';
+import { capture } from './standIns/capture';
+import { createDisk } from './standIns/disk';
+import { createGallery } from './standIns/gallery';
+import { createImaging } from './standIns/imaging';
+import { createPicker } from './standIns/picker';
+import { createSystem } from './standIns/system';
+
+const switches = new URLSearchParams(location.search);
+const navigation = createNavigationContainerRef<Routes>();
+
+supportMouse();
+supportKeyboard();
+
+registerRootComponent(
+  createApp(
+    {
+      ...createDisk({ full: switches.get('disk') === 'full' }),
+      picker: createPicker({ denied: switches.get('photos') === 'denied' }),
+      gallery: createGallery({ denied: switches.get('gallery') === 'denied' }),
+      imaging: switches.get('imaging') === 'real' ? realImaging : createImaging(),
+      capture,
+      system: createSystem(standInForBack(navigation)),
+    },
+    navigation,
+  ),
+);

@@ -1,0 +1,32 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+
+import type { Routes } from '@/app/routes';
+import type { System } from '@/services/types';
+
+/** The browser's Back acts as Android's does. Escape does too, but never leaves a screen. */
+export function standInForBack(navigation: NavigationContainerRef<Routes>): System['onBack'] {
+  const handlers: (() => void)[] = [];
+  // An extra history entry gives Back something to go back from without leaving the page.
+  const arm = (): void => {
+    if (history.state !== 'armed') history.pushState('armed', '');
+  };
+
+  addEventListener('click', arm, { capture: true });
+  addEventListener('keydown', ({ key }) => key === 'Escape' && handlers.at(-1)?.(), {
+    capture: true,
+  });
+  addEventListener('popstate', ({ state }) => {
+    if (state === 'armed') return;
+    const library = document.querySelector('dialog');
+    const handler = handlers.at(-1) ?? (navigation.canGoBack() ? navigation.goBack : null);
+    if (!handler) return history.back();
+    arm();
+    if (library) library.close();
+    else handler();
+  });
+
+  return (handler) => {
+    handlers.push(handler);
+    return () => void handlers.splice(handlers.indexOf(handler), 1);
+  };
+}
