@@ -10,6 +10,7 @@ import { imaging as realImaging } from '@/services/device/imaging';
 import { standInForBack } from './input/back';
 import { supportKeyboard } from './input/keyboard';
 import { supportMouse } from './input/mouse';
+import { supportTouch } from './input/touch';
 import { capture } from './standIns/capture';
 import { createDisk } from './standIns/disk';
 import { createGallery } from './standIns/gallery';
@@ -21,6 +22,7 @@ const switches = new URLSearchParams(location.search);
 const navigation = createNavigationContainerRef<Routes>();
 
 supportMouse();
+supportTouch();
 supportKeyboard();
 
 registerRootComponent(

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { Placard } from '@/components/Placard';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import { TYPE } from '@/constants/type';
 import { useLibrary } from '@/context/runtime';
+import { useSize } from '@/hooks/useSize';
 import { t } from '@/i18n';
 import type { Opening } from '@/stores/editor/opening';
 
@@ -31,11 +34,13 @@ export function DraftList({
   const { drafts, recoveries, failed, refresh } = useLibrary((state) => state);
   const { start, resume, open } = useOpeners(onOpen);
   const { bottom } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  // Cards widen with the type, whose scale the heading above them gives away.
+  const [heading, onHeadingLayout] = useSize();
+  const typeScale = Math.max(1, ((heading?.height ?? 0) - 1) / TYPE.label.lineHeight);
   const now = useNow();
 
   const room = width - 2 * SPACE.md + SPACE.sm;
-  const pitch = (width > COLUMN_WIDTH ? 150 : 112) * Math.max(1, fontScale);
+  const pitch = (width > COLUMN_WIDTH ? 150 : 112) * typeScale;
   const columns = Math.max(2, Math.floor(room / pitch));
 
   return (
@@ -71,7 +76,15 @@ export function DraftList({
           <Section title={t('home.templates')}>
             <TemplateRow onStart={start} />
           </Section>
-          <Section title={t('home.recent')} />
+          <Text
+            role="heading"
+            variant="label"
+            tone="muted"
+            numberOfLines={1}
+            onLayout={onHeadingLayout}
+          >
+            {t('home.recent')}
+          </Text>
         </View>
       }
       ListEmptyComponent={
