@@ -39,7 +39,7 @@ export const files: Files = {
 
   async remove(...key) {
     await del(key, table);
-    URL.revokeObjectURL(uris.get(key.join()) ?? '');
+    evict(uris.get(key.join()) ?? '');
     uris.delete(key.join());
   },
 

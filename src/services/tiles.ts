@@ -9,7 +9,7 @@ import { diagnose } from './disk';
 import { Failure, ignore } from './failure';
 import type { Files } from './types';
 
-const TILE_QUALITY = 0.98;
+const TILE_QUALITY = 0.96;
 /** Two of the largest canvases: the collage as it is, and as it was an edit ago. */
 const CACHE_PIXELS = 2 * 4096 ** 2;
 

@@ -71,7 +71,7 @@ export interface Shot {
 }
 
 export interface Capture {
-  /** A full-quality JPEG of a view, in physical pixels. */
+  /** A near-lossless JPEG of a view, in physical pixels. */
   take(view: View): Promise<Shot>;
 }
 

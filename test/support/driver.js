@@ -52,9 +52,11 @@ export class Driver {
   }
 
   async pick(files) {
-    const chooser = this.page.waitForEvent('filechooser');
+    const opening = this.page.waitForEvent('filechooser');
     await this.tap('Add photos', 'From this computer');
-    await (await chooser).setFiles(files);
+    const chooser = await opening;
+    await chooser.setFiles(files);
+    await chooser.element().dispose();
   }
 
   async imported() {

@@ -28,10 +28,15 @@ export function Editor({ onBack, onExport }: { onBack(): void; onExport(): void 
 
   // The middle scrolls only when large type leaves it no other way to fit.
   const scroller = useRef<ScrollView>(null);
-  const tryingLayout = useEditor(({ trialLayout }) => trialLayout !== null);
-  useEffect(() => {
-    if (tryingLayout) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [tryingLayout]);
+  const { store } = useSession();
+  useEffect(
+    () =>
+      store.subscribe(({ trialLayout }, before) => {
+        if (trialLayout && !before.trialLayout)
+          scroller.current?.scrollTo({ y: 0, animated: false });
+      }),
+    [store],
+  );
 
   return (
     <>

@@ -1,7 +1,8 @@
-import { useRef, type ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { MAX_IN_STRIP } from '@/collage/model';
 import { stripOf } from '@/collage/workspace';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -27,6 +28,8 @@ export function Strip({ compact }: { compact: boolean }): ReactElement {
   const denied = useEditor((state) => state.accessDenied);
   const removable = useEditor((state) => (compact ? state.selectedPhotoId : null));
   const side = compact ? 52 : 64;
+  // The editor's first frame holds only the thumbnails in view; the rest follow straight after.
+  const drawn = useDeferredValue(MAX_IN_STRIP, 5);
 
   const scroller = useRef<ScrollView>(null);
   const showArrivals = (): void => {
@@ -67,7 +70,7 @@ export function Strip({ compact }: { compact: boolean }): ReactElement {
             onContentSizeChange={showArrivals}
             contentContainerStyle={styles.photos}
           >
-            {slots.map(({ id, photo }, index) => (
+            {slots.slice(0, drawn).map(({ id, photo }, index) => (
               <Thumbnail
                 key={id}
                 id={id}
