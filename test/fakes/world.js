@@ -1,0 +1,78 @@
+import { openNew, openStored } from '@/stores/editor/opening';
+import { createSession } from '@/stores/editor/session';
+import { createRuntime } from '@/stores/runtime';
+
+import { cacheFile, createDisk, JPEG, mount, PNG } from './disk';
+
+export const SETUP = { rows: 2, cols: 2, aspect: '1:1', fit: 'crop' };
+
+/** The app's real logic over fake services. Making another on the same disk is a restart. */
+export function createWorld(disk = createDisk(), mounted = mount(disk)) {
+  const services = {
+    ...mounted,
+    picker: {
+      requestAccess: jest.fn(async () => true),
+      hasAccess: jest.fn(async () => true),
+      pick: jest.fn(async () => []),
+      interrupted: jest.fn(async () => []),
+    },
+    imaging: {
+      parallel: 1,
+      clearCache: jest.fn(async () => {}),
+      decode: jest.fn(async (uri) => {
+        const { size } = disk.files.get(uri);
+        if (!size) throw new Error('Failed to load an image');
+        const cut = async (region, to, { format }) =>
+          cacheFile(disk, { size: to, bytes: format === 'png' ? PNG : JPEG });
+        return { ...size, cut, release() {} };
+      }),
+    },
+    capture: {
+      take: jest.fn(async () => ({
+        uri: cacheFile(disk, { size: { width: 3002, height: 3002 } }),
+        release() {},
+      })),
+    },
+    gallery: { requestAccess: jest.fn(async () => true), save: jest.fn(async () => 'pictures') },
+    system: {
+      newId: () => `id-${++disk.serial}`,
+      now: jest.fn(() => new Date(2027, 0, 7, 9, 5, ++disk.serial)),
+      onBack: () => () => {},
+      ...Object.fromEntries(
+        ['pulse', 'announce', 'focus', 'applyTheme'].map((name) => [name, jest.fn()]),
+      ),
+    },
+  };
+  const runtime = createRuntime(services);
+
+  const picked = (count, file = { size: { width: 4000, height: 3000 } }) =>
+    Array.from({ length: count }, () => ({
+      uri: cacheFile(disk, file),
+      name: 'photo.jpg',
+      mimeType: 'image/jpeg',
+      size: file.size ?? null,
+    }));
+
+  function edit(opening = openNew(runtime, SETUP)) {
+    const session = createSession(runtime, opening);
+    return { ...session, close: session.open(), state: session.store.getState };
+  }
+
+  return {
+    ...runtime,
+    services,
+    disk,
+    picked,
+    edit,
+    reopen: async (project) => edit(await openStored(runtime, project, project)),
+
+    async saveDraft(name, photos = 2) {
+      const session = edit();
+      await session.take(picked(photos));
+      await session.autoPlace();
+      await session.save(name);
+      await session.close();
+      return session.state().project;
+    },
+  };
+}
