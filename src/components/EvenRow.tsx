@@ -9,7 +9,10 @@ interface Props extends ViewProps {
   gap?: number;
 }
 
-/** Children of equal width side by side. When large type outgrows them, they wrap. */
+/**
+ * Children of equal width side by side. When large type outgrows them, they wrap. Give it no border
+ * or padding: Yoga takes the shares from the width of this row's parent.
+ */
 export function EvenRow({ across, gap = SPACE.sm, children, style, ...rest }: Props): ReactElement {
   const items = Children.toArray(children) as ReactElement[];
   // A hair under an even share, so that rounding never wraps the last one.

@@ -44,7 +44,9 @@ export function Slider({
   return (
     <NativeSlider
       aria-label={label}
+      // The native slider is no View, so it does not translate the aria- props.
       accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}

@@ -225,6 +225,7 @@ export const en = {
     running: 'Exporting your collage',
     saved: 'Your collage is ready',
     failed: 'Export did not finish',
+    cancelled: 'Export cancelled',
     format: '{{width}}×{{height}} · JPEG',
     progress: 'Export progress',
     picture: 'The collage as it is saved',

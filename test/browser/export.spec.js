@@ -138,6 +138,17 @@ for (const [theme, background] of [
   });
 }
 
+test('a cancelled export saves nothing, and a double tap saves once', async ({ app, page }) => {
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+  await app.open();
+  await app.compose(await plainFiles(RED));
+  await app.whileImagingWaits(() => app.tap('Export', 'Cancel'));
+  await expect(app.hint).toHaveText('Export cancelled');
+  await app.export(() => app.button('Export').dblclick({ delay: 30 }));
+  expect(downloads).toHaveLength(1);
+});
+
 test('a photo with GPS exports with none', async ({ app }) => {
   const exif = {
     IFD0: { Make: 'Telltale' },

@@ -57,6 +57,7 @@ test('focus moves into a sheet and returns, whether Escape, the scrim or Back cl
     await app.tap('Layout');
     await expect(page.getByRole('heading', { name: 'Layout' })).toBeFocused();
     await expect(app.button('Back')).toHaveCount(0);
+    await app.settle();
     await close();
     await expect(app.button('Layout')).toBeFocused();
   }

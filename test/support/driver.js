@@ -124,9 +124,23 @@ export class Driver {
     return { ...(await decode(bytes)), bytes, name: download.suggestedFilename() };
   }
 
+  /** Holds all imaging up while `meanwhile` runs, as a slow phone would. */
+  async whileImagingWaits(meanwhile) {
+    await this.page.evaluate(() => {
+      const { postMessage } = Worker.prototype;
+      const gate = new Promise((resolve) => (window.resumeImaging = resolve));
+      Worker.prototype.postMessage = function (...message) {
+        gate.then(() => postMessage.apply(this, message));
+      };
+    });
+    await meanwhile();
+    await this.page.evaluate(() => window.resumeImaging());
+  }
+
   /** Waits for pictures to load and motion to end. */
-  settle() {
-    return this.page.evaluate(async () => {
+  async settle() {
+    await this.page.getByTestId('shield').first().waitFor({ state: 'detached' });
+    await this.page.evaluate(async () => {
       await new Promise((resolve) => setTimeout(resolve, 80));
       await Promise.allSettled([...document.images].map((image) => image.decode()));
       const finite = document

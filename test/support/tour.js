@@ -35,9 +35,12 @@ export async function tour(app, theme, stop) {
   await stop('editor');
   await app.cell(7).click({ delay: 800 });
   await stop('editor-notice');
-  await app.pick([
-    { name: 'IMG_2041.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') },
-  ]);
+  await app.whileImagingWaits(async () => {
+    await app.pick([
+      { name: 'IMG_2041.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') },
+    ]);
+    await stop('importing');
+  });
   await expect(app.dialog).toBeVisible();
   await stop('skipped');
 
@@ -50,7 +53,10 @@ export async function tour(app, theme, stop) {
   await app.choose('Fit');
   await visit('adjust-fit', 'Adjust');
   await app.tap('Switch to Crop', 'Done');
-  await app.export(undefined, () => stop('exported'));
+  await app.export(
+    () => app.whileImagingWaits(() => visit('exporting', 'Export')),
+    () => stop('exported'),
+  );
   await visit('leave', 'Done', 'Back');
   await visit('name', 'Save draft');
   await app.enterName(LONGEST_NAME);

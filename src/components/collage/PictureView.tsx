@@ -52,8 +52,7 @@ export const PictureView = memo(function PictureView({
           contentFit="fill"
           placeholderContentFit="fill"
           cachePolicy={source.cut ? 'none' : 'memory'}
-          // The files are already small, and iOS would redraw each one on the main thread.
-          allowDownscaling={false}
+
           loading="eager"
           draggable={false}
           accessibilityLabel=""

@@ -1,5 +1,5 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { themed } from '@/context/theme';
@@ -10,6 +10,8 @@ import type { Overlay } from '@/stores/overlays';
 
 const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
 const FADE_OUT = { from: { opacity: 1 }, to: { opacity: 0 } };
+
+const DOUBLE_TAP_MS = 300;
 
 export const OverlayContext = createContext<Pick<Overlay, 'closing' | 'dismiss'>>({
   closing: false,
@@ -29,6 +31,13 @@ export function Layer({ children, style, clear }: Props): ReactElement | null {
   const { closing, dismiss } = use(OverlayContext);
   const fade = useMotion(closing ? FADE_OUT : FADE_IN);
   useBack(!closing, dismiss);
+  // The second half of a double tap must not answer or dismiss what the first half opened.
+  const [shielded, setShielded] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   if (closing && !fade) return null;
   return (
     <Animated.View
@@ -37,7 +46,6 @@ export function Layer({ children, style, clear }: Props): ReactElement | null {
       style={[StyleSheet.absoluteFill, closing && styles.closing, style, fade]}
     >
       <Pressable
-        testID="scrim"
         aria-hidden
         accessible={false}
         tabIndex={-1}
@@ -45,6 +53,7 @@ export function Layer({ children, style, clear }: Props): ReactElement | null {
         style={[StyleSheet.absoluteFill, !clear && styles.scrim]}
       />
       {children}
+      {shielded && <View testID="shield" collapsable={false} style={StyleSheet.absoluteFill} />}
     </Animated.View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import { MAX_NAME_LENGTH, nameLength, nameProblem } from '@/collage/names';
@@ -36,6 +36,10 @@ function NamePrompt({
     if (problem) system.announce(t(`name.${problem}`));
   }, [problem, system]);
 
+  // Not `autoFocus`, which on iOS skips `selectTextOnFocus`.
+  const field = useRef<TextInput>(null);
+  useEffect(() => field.current?.focus(), []);
+
   const submit = (): void => {
     if (problem) return;
     Keyboard.dismiss();
@@ -66,7 +70,7 @@ function NamePrompt({
         value={name}
         onChangeText={setName}
         onSubmitEditing={submit}
-        autoFocus
+        ref={field}
         selectTextOnFocus
         autoComplete="off"
         enterKeyHint="done"

@@ -38,22 +38,29 @@ export function GridSteppers({ value: { rows, cols }, onChange }: ChoiceProps<Gr
   };
 
   return (
-    <EvenRow gap={0} style={styles.card}>
-      {AXES.map((axis) => (
-        <View key={axis} role="group" aria-label={t(`setup.${axis}.title`)} style={styles.stepper}>
-          <Text variant="caption" tone="muted">
-            {t(`setup.${axis}.title`)}
-          </Text>
-          <View style={styles.controls}>
-            {stepButton(axis, -1)}
-            <Text variant="heading" centred style={styles.count}>
-              {grid[axis]}
+    <View style={styles.card}>
+      <EvenRow gap={0}>
+        {AXES.map((axis) => (
+          <View
+            key={axis}
+            role="group"
+            aria-label={t(`setup.${axis}.title`)}
+            style={styles.stepper}
+          >
+            <Text variant="caption" tone="muted">
+              {t(`setup.${axis}.title`)}
             </Text>
-            {stepButton(axis, 1)}
+            <View style={styles.controls}>
+              {stepButton(axis, -1)}
+              <Text variant="heading" centred style={styles.count}>
+                {grid[axis]}
+              </Text>
+              {stepButton(axis, 1)}
+            </View>
           </View>
-        </View>
-      ))}
-    </EvenRow>
+        ))}
+      </EvenRow>
+    </View>
   );
 }
 

@@ -27,7 +27,8 @@ export interface ExportState {
   unfinished: number;
   /** Resolves with null if it fails, is cancelled, or another export is still running. */
   start(scene: Scene): Promise<Exported | null>;
-  cancel(): void;
+  /** Returns whether there was an export that could still be stopped. */
+  cancel(): boolean;
 }
 
 export const canCancel = (status: ExportStatus): boolean =>
@@ -81,11 +82,12 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
     },
 
     cancel() {
-      if (!canCancel(get().status)) return;
-      running?.abort();
+      if (!running || !canCancel(get().status)) return false;
+      running.abort();
       running = null;
       // The stage may be gone before it answers, and the next export must not wait for it.
       get().staging?.onFail(asFailure(null));
+      return true;
     },
   }));
 }

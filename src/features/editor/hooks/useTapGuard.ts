@@ -9,6 +9,7 @@ export interface TapGuard {
   take(): void;
   /** That gesture has ended. */
   release(): void;
+  /** A gesture swallows one tap at most. */
   allowsTap(): boolean;
 }
 
@@ -18,7 +19,11 @@ function createTapGuard(): TapGuard {
     reset: () => void (blockedUntil = 0),
     take: () => void (blockedUntil = Infinity),
     release: () => void (blockedUntil = Date.now() + AFTERMATH_MS),
-    allowsTap: () => Date.now() >= blockedUntil,
+    allowsTap() {
+      const allowed = Date.now() >= blockedUntil;
+      blockedUntil = 0;
+      return allowed;
+    },
   };
 }
 

@@ -38,7 +38,7 @@ function FullSize({
     <View aria-hidden style={styles.wings}>
       <View
         ref={view}
-        testID="export-stage"
+
         collapsable={false}
         style={[padded, { backgroundColor: background }]}
       >
@@ -58,7 +58,7 @@ function FullSize({
   );
 }
 
-/** Draws the collage off screen, one point to a pixel ratio's worth of pixels, while it is exported. */
+/** Draws the collage off screen while it is exported, one export pixel to one physical pixel. */
 export function ExportStage(): ReactElement | null {
   const staging = useStore(useSession().exporting, (state) => state.staging);
   return staging && <FullSize key={staging.serial} staging={staging} />;

@@ -52,6 +52,6 @@ export function useExport(session: Session): () => Promise<void> {
         <ExportSheet scene={scene} onRetry={run} onShare={share} close={close} />
       </SessionContext>
     ));
-    cancel();
+    if (cancel()) session.notify(t('export.cancelled'));
   };
 }

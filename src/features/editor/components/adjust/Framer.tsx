@@ -90,7 +90,7 @@ export function Framer({ uri, photo, cell, room, live, onSettle }: Props): React
             source={{ uri }}
             contentFit="fill"
             cachePolicy="memory"
-            allowDownscaling={false}
+
             draggable={false}
             accessibilityLabel=""
             style={full}
