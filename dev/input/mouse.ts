@@ -42,8 +42,9 @@ export function supportMouse(): void {
     (event) => {
       const scroller = sidewaysScroller(event.target);
       if (!scroller || Math.abs(event.deltaX) > Math.abs(event.deltaY)) return;
-      event.preventDefault();
+      const from = scroller.scrollLeft;
       scroller.scrollLeft += event.deltaY;
+      if (scroller.scrollLeft !== from) event.preventDefault();
     },
     { passive: false },
   );

@@ -1,4 +1,4 @@
-export interface Age {
+interface Age {
   unit: 'now' | 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
   count: number;
 }

@@ -47,6 +47,12 @@ export function panned(framing: Framing, photo: Size, cell: Size, dx: number, dy
   };
 }
 
+/** One step of an arrow: a tenth of the cell's longer side, so that a thin cell gets somewhere too. */
+export function nudged(framing: Framing, photo: Size, cell: Size, dx: number, dy: number): Framing {
+  const step = Math.min(Math.max(cell.width, cell.height) / 10, cell.width / 2, cell.height / 2);
+  return panned(framing, photo, cell, (dx * step) / cell.width, (dy * step) / cell.height);
+}
+
 export function zoomed(framing: Framing, zoom: number): Framing {
   'worklet';
   return { x: framing.x, y: framing.y, zoom: clamp(zoom, 1, MAX_ZOOM) };

@@ -65,7 +65,7 @@ const remainsSchema = z.object({
   updatedAt: z.iso.datetime().nullable().catch(null),
 });
 
-export interface Unopenable {
+interface Unopenable {
   problem: 'damaged' | 'newer' | 'unreadable';
   id: string;
   name: string | null;

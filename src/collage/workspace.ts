@@ -3,7 +3,7 @@ import { record, rewrite, startHistory, stepBack, stepForward, type History } fr
 import { MAX_IN_STRIP, MAX_PER_IMPORT, type Collage, type Content, type Photo } from './model';
 
 /** A place in the strip. Its photo is null while it is importing. */
-export interface Slot {
+interface Slot {
   id: string;
   photo: Photo | null;
 }

@@ -65,7 +65,7 @@ export interface Imaging {
   clearCache(): Promise<void>;
 }
 
-export interface Shot {
+interface Shot {
   uri: string;
   release(): void;
 }

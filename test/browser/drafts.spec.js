@@ -40,7 +40,7 @@ test('a draft with unsaved changes asks which version to continue', async ({ app
   await app.tap(/^Trip/, 'Resume changes');
   await app.expectCells([1, 2, 0, 1]);
   await page.reload();
-  await app.tap(/^Trip/, 'Open saved draft');
+  await app.tap(/^Trip/, 'Discard changes');
   await app.expectCells([1, 2, 0, 0]);
   await app.tap('Back');
   await expect(app.draft('Trip')).toBeVisible();

@@ -4,7 +4,7 @@ import { createRuntime } from '@/stores/runtime';
 
 import { cacheFile, createDisk, JPEG, mount, PNG } from './disk';
 
-export const SETUP = { rows: 2, cols: 2, aspect: '1:1', fit: 'crop' };
+const SETUP = { rows: 2, cols: 2, aspect: '1:1', fit: 'crop' };
 
 /** The app's real logic over fake services. Making another on the same disk is a restart. */
 export function createWorld(disk = createDisk(), mounted = mount(disk)) {

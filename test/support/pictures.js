@@ -3,7 +3,7 @@ import sharp from 'sharp';
 export const RED = [220, 30, 30];
 export const GREEN = [30, 180, 60];
 export const BLUE = [30, 60, 220];
-export const YELLOW = [240, 220, 30];
+const YELLOW = [240, 220, 30];
 export const WHITE = [255, 255, 255];
 export const BLACK = [0, 0, 0];
 

@@ -6,7 +6,7 @@ import { PROGRESS, type Exported, type Exporter } from '@/services/exporter';
 import { asFailure, type Failure } from '@/services/failure';
 import type { Tiles } from '@/services/tiles';
 
-export type ExportStatus =
+type ExportStatus =
   | { phase: 'running'; progress: number }
   | { phase: 'saved'; exported: Exported }
   | { phase: 'failed'; failure: Failure };

@@ -10,7 +10,7 @@ import type { PickedPhoto } from '@/services/types';
 import type { Runtime } from '../runtime';
 import type { EditorStore } from './state';
 
-export interface Skipped {
+interface Skipped {
   name: string;
   failure: Failure;
 }

@@ -8,7 +8,7 @@ import { until } from '../until';
 import type { Opening } from './opening';
 
 /** A short message that takes the hint's place for a moment. */
-export interface Notice {
+interface Notice {
   text: string;
   undoable?: boolean;
 }

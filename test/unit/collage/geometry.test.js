@@ -1,6 +1,6 @@
 import { assert, constantFrom, double, integer, property, record } from 'fast-check';
 
-import { CENTRED, cropWindow, panned } from '@/collage/framing';
+import { CENTRED, cropWindow, nudged, panned } from '@/collage/framing';
 import { canvasSize, cellRects, layOut, wholeOf } from '@/collage/geometry';
 import { ASPECTS, FITS } from '@/collage/model';
 import { pixelsOf } from '@/collage/renditions';
@@ -103,6 +103,13 @@ test('any picture stays inside its photo and its cell, undistorted, and the tile
     );
   };
   assert(property(anything, holds), { seed: 12, numRuns: 2000 });
+});
+
+test.each([
+  [500, 0.4],
+  [100, 0.45],
+])('an arrow moves a square photo in a %i×1000 cell to %f', (width, x) => {
+  expect(nudged(CENTRED, { width: 1, height: 1 }, { width, height: 1000 }, 1, 0).x).toBeCloseTo(x);
 });
 
 test('a photo pulled to its top edge stays there in a cell of another shape', () => {

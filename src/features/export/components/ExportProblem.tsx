@@ -1,15 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { useRuntime } from '@/context/runtime';
 import { themed } from '@/context/theme';
-import { t } from '@/i18n';
 import type { Failure } from '@/services/failure';
-import { showFailure } from '@/stores/toast';
 
 export function ExportProblem({ failure }: { failure: Failure }): ReactElement {
   const styles = useStyles();
@@ -23,14 +21,7 @@ export function ExportProblem({ failure }: { failure: Failure }): ReactElement {
           {failure.message}
         </Text>
       </View>
-      {failure.kind === 'galleryDenied' && (
-        <Button
-          small
-          kind="outline"
-          label={t('common.openSettings')}
-          onPress={() => void system.openSettings().catch(showFailure)}
-        />
-      )}
+      {failure.kind === 'galleryDenied' && <OpenSettingsButton kind="outline" />}
     </View>
   );
 }

@@ -7,15 +7,12 @@ import { RADIUS, TOUCH } from '@/constants/metrics';
 import { OVER_PHOTO } from '@/constants/palettes';
 import { t } from '@/i18n';
 
-/** In cells. */
-const STEP = 0.1;
-
 // Each moves the frame over the photo, which is moving the photo the other way.
 const NUDGES = [
-  { side: 'up', dx: 0, dy: STEP },
-  { side: 'down', dx: 0, dy: -STEP },
-  { side: 'left', dx: STEP, dy: 0 },
-  { side: 'right', dx: -STEP, dy: 0 },
+  { side: 'up', dx: 0, dy: 1 },
+  { side: 'down', dx: 0, dy: -1 },
+  { side: 'left', dx: 1, dy: 0 },
+  { side: 'right', dx: -1, dy: 0 },
 ] as const;
 
 /** Arrows at the edges of the photo, which do by tap or key what dragging does. */

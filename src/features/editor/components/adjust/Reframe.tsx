@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { reframe } from '@/collage/edits';
-import { MAX_ZOOM, panned, zoomed } from '@/collage/framing';
+import { MAX_ZOOM, nudged, zoomed } from '@/collage/framing';
 import type { Picture } from '@/collage/geometry';
 import type { Framing } from '@/collage/model';
 import { Icon } from '@/components/Icon';
@@ -39,7 +39,7 @@ export function Reframe({ picture: { cell, photo, rect }, framing, uri }: Props)
         {room && (
           <Framer uri={uri} photo={photo} cell={rect} room={room} live={live} onSettle={commit} />
         )}
-        <Nudges onNudge={(dx, dy) => commit(panned(framing, photo, rect, dx, dy))} />
+        <Nudges onNudge={(dx, dy) => commit(nudged(framing, photo, rect, dx, dy))} />
       </View>
       <Text variant="caption" tone="muted" centred style={styles.help}>
         {t('adjust.help')}
