@@ -56,7 +56,6 @@ export class Driver {
     await this.tap('Add photos', 'From this computer');
     const chooser = await opening;
     await chooser.setFiles(files);
-    await chooser.element().dispose();
   }
 
   async imported() {

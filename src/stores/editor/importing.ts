@@ -35,8 +35,7 @@ export function createImporting(
   { notify, beforePicker, closed }: Neighbours,
 ): Importing {
   const { getState, setState } = store;
-  // One more than can decode, so that copying one photo's files overlaps decoding the next.
-  const limit = pLimit(darkroom.parallel + 1);
+  const limit = pLimit(1);
 
   async function importOne(picked: PickedPhoto, id: string): Promise<Failure | null> {
     try {
@@ -101,8 +100,12 @@ export function createImporting(
         );
       }
 
+      // The first photo has the machine to itself, so that there is soon something to place.
+      limit.concurrency = 1;
       const results = await limit.map(jobs, async ({ picked, id }, index): Promise<Skipped[]> => {
         const failure = await importOne(picked, id);
+        // One more than can decode, so that copying one photo's files overlaps decoding the next.
+        limit.concurrency = darkroom.parallel + 1;
         return failure
           ? [{ name: picked.name ?? t('strip.unnamedFile', { photo: index + 1 }), failure }]
           : [];
