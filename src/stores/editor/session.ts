@@ -74,6 +74,8 @@ export function createSession(runtime: Runtime, opening: Opening): Session {
           tiles.settled(),
           until(exporting, ({ unfinished }) => unfinished === 0),
         ]);
+        // Android may unmount the app under an open picker, and that pick needs its record.
+        await until(store, ({ picking }) => !picking);
         await release();
       };
     },

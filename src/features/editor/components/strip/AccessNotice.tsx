@@ -31,7 +31,7 @@ const useStyles = themed((colors) => ({
   },
   words: {
     flexGrow: 1,
-    flexBasis: 140,
+    flexBasis: 160,
     paddingLeft: 12,
     paddingRight: SPACE.xs,
     paddingVertical: SPACE.xs,
