@@ -2,7 +2,7 @@ import type { Gallery } from '@/services/types';
 
 import { fileAt } from './blobs';
 
-export async function download(uri: string): Promise<void> {
+async function download(uri: string): Promise<void> {
   const { name } = await fileAt(uri);
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }

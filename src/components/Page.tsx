@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import { useFootRoom } from '@/hooks/useFootRoom';
 
 interface Props {
   children: ReactNode;
@@ -13,7 +13,7 @@ interface Props {
 
 /** A screen's scrolling column, with its main button held in view beneath it. */
 export function Page({ children, footer, subject }: Props): ReactElement {
-  const clear = { paddingBottom: Math.max(useSafeAreaInsets().bottom + SPACE.xs, SPACE.md) };
+  const clear = { paddingBottom: useFootRoom() };
   return (
     <>
       <ScrollView

@@ -1,5 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import type { Picture, Scene } from '@/collage/geometry';
 
@@ -10,7 +10,6 @@ interface Props extends Pick<PictureProps, 'scale' | 'onShown' | 'onBroken'> {
   background: string;
   sourceOf(picture: Picture): PictureSource | null;
   Drawer?: ComponentType<PictureProps>;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The one view of a collage, on screen and in the export: a background, the pictures, nothing else. */
@@ -20,14 +19,11 @@ export function CollageView({
   background,
   sourceOf,
   Drawer = PictureView,
-  style,
   ...events
 }: Props): ReactElement {
   const { width, height } = scene.size;
   return (
-    <View
-      style={[{ width: width * scale, height: height * scale, backgroundColor: background }, style]}
-    >
+    <View style={{ width: width * scale, height: height * scale, backgroundColor: background }}>
       {scene.pictures.map((picture) => {
         const source = sourceOf(picture);
         return (

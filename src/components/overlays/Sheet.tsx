@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { COLUMN_WIDTH, RADIUS, SHADOW, SPACE } from '@/constants/metrics';
 import { themed } from '@/context/theme';
+import { useFootRoom } from '@/hooks/useFootRoom';
 import { useMotion } from '@/hooks/useMotion';
 
 import { Text } from '../Text';
@@ -34,7 +35,8 @@ interface Props {
 
 export function Sheet({ title, subtitle, aside, children, footer, onTop }: Props): ReactElement {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useFootRoom();
   const { closing, dismiss } = use(OverlayContext);
   const slide = useMotion(closing ? SINK : RISE);
 
@@ -64,11 +66,7 @@ export function Sheet({ title, subtitle, aside, children, footer, onTop }: Props
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={dismiss}
-          style={[
-            styles.sheet,
-            { paddingBottom: Math.max(bottom + SPACE.xs, SPACE.md) },
-            following,
-          ]}
+          style={[styles.sheet, { paddingBottom }, following]}
         >
           <GestureDetector gesture={pull}>
             <View style={styles.grip}>

@@ -1,12 +1,11 @@
 import type { Project } from '@/collage/model';
 import { nameProblem, uniqueName } from '@/collage/names';
-import { isProject } from '@/collage/record';
 import { t } from '@/i18n';
 
 import { diagnose } from '../disk';
-import { Failure, ignore } from '../failure';
+import { ignore } from '../failure';
 import type { Services } from '../types';
-import type { Records } from './records';
+import { opened, type Records } from './records';
 import { fileNamesOf, tidyProject } from './tidy';
 import type { Storage } from './types';
 
@@ -17,11 +16,7 @@ type Drafts = Pick<Storage, 'save' | 'rename' | 'duplicate' | 'remove'>;
  * clean-up after it, so stopping anywhere leaves a draft wholly old or wholly new.
  */
 export function createDrafts({ files, system }: Services, records: Records): Drafts {
-  async function open(id: string): Promise<Project> {
-    const { draft } = await records.read(id);
-    if (isProject(draft)) return draft;
-    throw new Failure(draft?.problem ?? 'unreadable');
-  }
+  const open = async (id: string): Promise<Project> => opened((await records.read(id)).draft);
 
   async function freeName(wanted: string, ownId: string): Promise<string> {
     if (nameProblem(wanted)) throw new Error('Refused an invalid name');

@@ -1,6 +1,7 @@
 import type { Project } from '@/collage/model';
 import { decodeRecord, encodeRecord, isProject, unopenable, type Reading } from '@/collage/record';
 
+import { Failure } from '../failure';
 import type { KeyValue } from '../types';
 
 type Kind = 'draft' | 'recovery';
@@ -27,6 +28,12 @@ const idOf = (key: string): string | undefined =>
 /** Whether a recovery record was overtaken by a Save that stopped before it could remove it. */
 export const isStale = ({ draft, recovery }: Pair): boolean =>
   isProject(draft) && isProject(recovery) && recovery.revision < draft.revision;
+
+/** The project in a reading, or the failure that says why there is none. */
+export function opened(reading: Reading | null): Project {
+  if (isProject(reading)) return reading;
+  throw new Failure(reading?.problem ?? 'unreadable');
+}
 
 export function createRecords(keyValue: KeyValue): Records {
   const readOne = (kind: Kind, id: string): Promise<Reading | null> =>

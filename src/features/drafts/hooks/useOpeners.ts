@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 
 import type { Setup } from '@/collage/model';
-import { isProject } from '@/collage/record';
 import { ask } from '@/components/overlays/ask';
 import { useRuntime } from '@/context/runtime';
 import { t } from '@/i18n';
-import { Failure } from '@/services/failure';
 import type { Recovery } from '@/services/storage';
+import { opened } from '@/services/storage/records';
 import { openNew, openStored, type Opening } from '@/stores/editor/opening';
 import type { LibraryState } from '@/stores/library';
 import { showFailure } from '@/stores/toast';
@@ -21,10 +20,10 @@ const unsavedVersion: Chooser = async (library, id) => (await library.find(id)).
 /** The saved draft, unless it has unsaved changes and the user wants those. */
 const eitherVersion: Chooser = async (library, id) => {
   const {
-    drafts: [draft],
+    drafts: [reading = null],
     recoveries: [recovery],
   } = await library.find(id);
-  if (!draft || !isProject(draft)) throw new Failure(draft?.problem ?? 'unreadable');
+  const draft = opened(reading);
   if (recovery) {
     const answer = await ask(
       { title: t('recovery.whichTitle'), body: t('recovery.whichBody', { name: nameOf(draft) }) },

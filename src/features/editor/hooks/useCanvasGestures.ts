@@ -66,7 +66,6 @@ export function useCanvasGestures(
     };
 
     const pan = Gesture.Pan()
-      .withTestId('canvas-drag')
       .minDistance(DRAG_DISTANCE)
       .maxPointers(1)
       .onBegin(({ x, y }) => {

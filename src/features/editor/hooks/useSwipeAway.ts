@@ -35,7 +35,6 @@ export function useSwipeAway(
   const gesture = useMemo(() => {
     const { reset, take, release } = guard;
     return Gesture.Pan()
-      .withTestId(`swipe-${id}`)
       .enabled(enabled)
       .activeOffsetY(-START_DISTANCE)
       .failOffsetX([-START_DISTANCE, START_DISTANCE])
