@@ -6,10 +6,13 @@ import type { Recovery, Shelf } from './types';
 const timeOf = ({ updatedAt }: Reading): number => (updatedAt ? Date.parse(updatedAt) : 0);
 const newestFirst = (a: Reading, b: Reading): number => timeOf(b) - timeOf(a);
 
-/** A lone recovery record that cannot be opened is listed as a draft, so that it can be deleted. */
 function draftOf({ draft, recovery }: Pair): Reading[] {
-  const shown = draft ?? (isProject(recovery) ? null : recovery);
-  return shown ? [shown] : [];
+  if (!recovery || isProject(recovery)) return draft ? [draft] : [];
+  // A lone recovery record that cannot be opened is listed as a draft, so that it can be deleted.
+  if (!draft) return [recovery];
+  if (recovery.problem === 'damaged') return [draft];
+  // Editing the draft would overwrite work that a newer version, or a later read, could open.
+  return [{ ...recovery, name: draft.name, updatedAt: draft.updatedAt }];
 }
 
 function recoveryOf(pair: Pair): Recovery[] {

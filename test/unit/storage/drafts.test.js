@@ -138,6 +138,21 @@ test.each([
   await expect(world.storage.rename(bad.id, 'Other')).rejects.toThrow(/^This draft/);
 });
 
+test.each([
+  ['is from a newer version', () => '{"version": 2}', 'newer'],
+  ['cannot be read', () => Promise.reject(new Error('Database error')), 'unreadable'],
+  ['is damaged', () => '{', undefined],
+])(
+  'a draft whose unsaved work %s opens only if that work is past saving',
+  async (_, read, problem) => {
+    const { id } = await world.saveDraft('Trip');
+    const { get } = world.keyValue;
+    world.keyValue.get = async (key) => (key === `dozen/recovery/${id}` ? read() : get(key));
+    const [draft] = (await world.storage.find(id)).drafts;
+    expect([draft.name, draft.problem]).toEqual(['Trip', problem]);
+  },
+);
+
 test('when the keys cannot be listed, Home says so and nothing is swept', async () => {
   await world.saveDraft('Trip');
   world.keyValue.keys = () => Promise.reject(new Error('Database error'));
