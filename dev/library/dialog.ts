@@ -3,7 +3,7 @@ import './library.css';
 import { picker } from '@/services/device/picker';
 import type { PickedPhoto } from '@/services/types';
 
-import { photograph, SAMPLES, sketch, type Sample } from './samples';
+import { pickSample, SAMPLES, sketch, type Sample } from './samples';
 
 function element<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
@@ -55,7 +55,7 @@ export const chooseFromLibrary = (limit: number): Promise<PickedPhoto[]> =>
     const count = element('p', { role: 'status' });
     const add = element('button', {
       name: 'add',
-      onclick: () => finish(Promise.all(chosen.map(photograph))),
+      onclick: () => finish(Promise.all(chosen.map(pickSample))),
     });
     const dialog = element(
       'dialog',

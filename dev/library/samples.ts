@@ -36,7 +36,7 @@ function draw({ width, height, paint }: Sample, scale: number): HTMLCanvasElemen
 export const sketch = (sample: Sample): HTMLCanvasElement =>
   draw(sample, 300 / Math.min(sample.width, sample.height));
 
-export async function photograph(sample: Sample): Promise<PickedPhoto> {
+export async function pickSample(sample: Sample): Promise<PickedPhoto> {
   const mimeType = 'image/jpeg';
   const blob = await (await fetch(draw(sample, 1).toDataURL(mimeType, 0.95))).blob();
   return {

@@ -18,7 +18,8 @@ import { CrashScreen } from './screens/CrashScreen';
 /** Around every screen: the theme, the overlays, and the net under a crash in rendering. */
 export function Shell(props: { routes: FirstRoutes; navigationRef?: NavigationRef }): ReactElement {
   const { system } = useRuntime();
-  const colors = PALETTES[useSettings(({ trialTheme, settings }) => trialTheme ?? settings.theme)];
+  const colors =
+    PALETTES[useSettings(({ previewedTheme, settings }) => previewedTheme ?? settings.theme)];
   const [routes, setRoutes] = useState(props.routes);
 
   useLayoutEffect(() => system.applyTheme(colors.scheme, colors.background), [system, colors]);

@@ -1,4 +1,4 @@
-import { openInterrupted } from '@/stores/editor/opening';
+import { openInterrupted } from '@/stores/editor/sessionInit';
 import type { Runtime } from '@/stores/runtime';
 
 import { HOME, type FirstRoutes } from './routes';

@@ -2,13 +2,13 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Ref } from 'react';
 
-import type { Opening } from '@/stores/editor/opening';
+import type { SessionInit } from '@/stores/editor/sessionInit';
 
 export type Routes = {
   Quiz: undefined;
   Home: undefined;
   NewCollage: undefined;
-  Editor: Opening;
+  Editor: SessionInit;
   Settings: undefined;
 };
 
@@ -17,6 +17,6 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 export type NavigationRef = Ref<NavigationContainerRef<Routes>>;
 
 /** The screens that the navigator starts with, bottom first. */
-export type FirstRoutes = { name: keyof Routes; params?: Opening }[];
+export type FirstRoutes = { name: keyof Routes; params?: SessionInit }[];
 
 export const HOME: FirstRoutes = [{ name: 'Home' }];

@@ -72,10 +72,10 @@ interface Unopenable {
   updatedAt: string | null;
 }
 
-export type Reading = Project | Unopenable;
+export type ParsedRecord = Project | Unopenable;
 
-export const isProject = (reading: Reading | null): reading is Project =>
-  reading !== null && !('problem' in reading);
+export const isProject = (parsed: ParsedRecord | null): parsed is Project =>
+  parsed !== null && !('problem' in parsed);
 
 export const unopenable = (projectId: string, problem: Unopenable['problem']): Unopenable => ({
   problem,
@@ -110,7 +110,7 @@ function toProject(stored: StoredRecord): Project {
   return { ...about, collage: { rows, cols, aspect, fit, spacingPx, cells } };
 }
 
-export function decodeRecord(projectId: string, text: string): Reading {
+export function decodeRecord(projectId: string, text: string): ParsedRecord {
   const data = parseObject(text);
   const stored = recordSchema.safeParse(data).data;
   if (stored?.id === projectId) return toProject(stored);

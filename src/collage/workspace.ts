@@ -61,7 +61,7 @@ export function removePhoto(workspace: Workspace, id: string): Workspace {
 }
 
 /** Takes a slot away for good: out of the strip and out of both stacks. */
-export const strike = ({ slots, history }: Workspace, id: string): Workspace => ({
+export const purgeSlot = ({ slots, history }: Workspace, id: string): Workspace => ({
   slots: slots.filter((slot) => slot.id !== id),
   history: rewrite(history, ({ collage, removed }) => ({
     collage: withoutPhoto(collage, id),
@@ -70,16 +70,16 @@ export const strike = ({ slots, history }: Workspace, id: string): Workspace => 
 });
 
 /** Makes the oldest removals final until `wanted` slots fit in the strip. */
-const makeRoom = (workspace: Workspace, wanted: number): Workspace =>
+const finalizeRemovals = (workspace: Workspace, wanted: number): Workspace =>
   workspace.history.present.removed
     .slice(0, Math.max(0, wanted - MAX_IN_STRIP))
-    .reduce(strike, workspace);
+    .reduce(purgeSlot, workspace);
 
 export function undo(workspace: Workspace): Workspace {
   const next = withHistory(workspace, stepBack(workspace.history));
   // Only placeholders can have taken the place of the photo that this step would bring back.
   return stripOf(next).length > MAX_IN_STRIP
-    ? undo(makeRoom(workspace, workspace.slots.length))
+    ? undo(finalizeRemovals(workspace, workspace.slots.length))
     : next;
 }
 
@@ -95,5 +95,5 @@ export function reserveSlots(workspace: Workspace, ids: readonly string[]): Work
 /** Room is made here, not on reserving, so an import that fails costs no undo step. */
 export function fillSlot(workspace: Workspace, photo: Photo): Workspace {
   const slots = workspace.slots.map((slot) => (slot.id === photo.id ? { ...slot, photo } : slot));
-  return makeRoom({ ...workspace, slots }, slots.filter((slot) => slot.photo).length);
+  return finalizeRemovals({ ...workspace, slots }, slots.filter((slot) => slot.photo).length);
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
-import { useFootRoom } from '@/hooks/useFootRoom';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
 
 interface Props {
   children: ReactNode;
@@ -13,7 +13,7 @@ interface Props {
 
 /** A screen's scrolling column, with its main button held in view beneath it. */
 export function Page({ children, footer, subject }: Props): ReactElement {
-  const clear = { paddingBottom: useFootRoom() };
+  const clear = { paddingBottom: useBottomPadding() };
   return (
     <>
       <ScrollView

@@ -6,7 +6,7 @@ import type { Size } from '@/collage/model';
 import { exportName } from '@/collage/names';
 import { pixelsOf } from '@/collage/renditions';
 
-import type { Darkroom } from './darkroom';
+import type { DecodeQueue } from './decodeQueue';
 import { withDeadline } from './deadline';
 import { diagnose, ensureRoom, ensureWhole } from './disk';
 import { Failure, ignore } from './failure';
@@ -40,18 +40,18 @@ export type Exporter = (job: ExportJob) => Promise<Exported | null>;
 
 export function createExporter(
   { files, capture, gallery, system }: Services,
-  darkroom: Darkroom,
+  decodeQueue: DecodeQueue,
 ): Exporter {
   const inTurn = pLimit(1);
   const usedNames = new Set<string>();
 
   /** A capture is a few pixels too large. It is cropped, since resizing would blur all of it. */
-  async function photograph(view: View, size: Size, onCaptured: () => void): Promise<string> {
+  async function captureAndEncode(view: View, size: Size, onCaptured: () => void): Promise<string> {
     const shot = await withDeadline(capture.take(view));
     try {
       await ensureWhole(files, shot.uri, 'jpeg');
       onCaptured();
-      return await darkroom.develop(shot.uri, undefined, async (decoded) => {
+      return await decodeQueue.withImage(shot.uri, undefined, async (decoded) => {
         if (decoded.width < size.width || decoded.height < size.height) {
           throw new Error(`The capture is only ${decoded.width}×${decoded.height}`);
         }
@@ -73,7 +73,7 @@ export function createExporter(
     if (signal.aborted) return null;
     const view = await withDeadline(present(cut));
     if (signal.aborted) return null;
-    const picture = await photograph(view, scene.size, () => onProgress(PROGRESS.captured));
+    const picture = await captureAndEncode(view, scene.size, () => onProgress(PROGRESS.captured));
     if (signal.aborted) {
       await files.discard(picture).catch(ignore);
       return null;

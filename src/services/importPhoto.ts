@@ -12,7 +12,7 @@ import {
   type Renditions,
 } from '@/collage/renditions';
 
-import { encodingFor, type Darkroom } from './darkroom';
+import { encodingFor, type DecodeQueue } from './decodeQueue';
 import { diagnose, ensureRoom } from './disk';
 import { Failure } from './failure';
 import type { Files, PickedPhoto } from './types';
@@ -31,7 +31,7 @@ interface Imported {
 }
 
 /** Refuses what is not worth decoding, and returns the kind of image: "jpeg", "png" and so on. */
-async function vet(files: Files, picked: PickedPhoto): Promise<string> {
+async function validatePick(files: Files, picked: PickedPhoto): Promise<string> {
   const kind = /^image\/(\w+)/.exec(picked.mimeType ?? '')?.[1];
   if (!kind) throw new Failure('notAPhoto');
   const bytes = await files.size(picked.uri);
@@ -55,7 +55,7 @@ async function isJpeg(files: Files, uri: string): Promise<boolean> {
  */
 export async function importPhoto(
   files: Files,
-  darkroom: Darkroom,
+  decodeQueue: DecodeQueue,
   { picked, id, folder }: ImportJob,
 ): Promise<Imported> {
   const heic = /^image\/hei[cf]/.test(picked.mimeType ?? '');
@@ -67,9 +67,9 @@ export async function importPhoto(
   };
 
   try {
-    const copyName = `${id}.${await vet(files, picked)}`;
+    const copyName = `${id}.${await validatePick(files, picked)}`;
     const alpha = !heic && !(await isJpeg(files, picked.uri));
-    const made = await darkroom.develop(
+    const made = await decodeQueue.withImage(
       picked.uri,
       importDecodeEdge(picked.size),
       async (decoded) => {

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { Picture } from '@/collage/geometry';
 import { pixelsOf, tileDecodeEdge, tileRegion } from '@/collage/renditions';
 
-import { encodingFor, type Darkroom } from './darkroom';
+import { encodingFor, type DecodeQueue } from './decodeQueue';
 import { diagnose } from './disk';
 import { Failure, ignore } from './failure';
 import type { Files } from './types';
@@ -28,7 +28,7 @@ export interface Tiles {
 const keyOf = ({ photo, region, rect }: Picture): string =>
   [photo.id, region.x, region.y, region.width, region.height, rect.width, rect.height].join();
 
-export function createTiles(files: Files, darkroom: Darkroom, folder: string): Tiles {
+export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: string): Tiles {
   const cutting = new Map<string, Promise<string>>();
   const ready = new LRUCache<string, string>({
     maxSize: CACHE_PIXELS,
@@ -43,7 +43,7 @@ export function createTiles(files: Files, darkroom: Darkroom, folder: string): T
     // The system may empty the cache at any time.
     if (known && (await files.size(known)) > 0) return known;
     try {
-      const uri = await darkroom.develop(copy, tileDecodeEdge(picture), (decoded) =>
+      const uri = await decodeQueue.withImage(copy, tileDecodeEdge(picture), (decoded) =>
         decoded.cut(tileRegion(picture, decoded), rect, encodingFor(photo, TILE_QUALITY)),
       );
       ready.set(keyOf(picture), uri, { size: pixelsOf(rect) });
@@ -63,7 +63,7 @@ export function createTiles(files: Files, darkroom: Darkroom, folder: string): T
   return {
     async cut(pictures, signal, onProgress) {
       const tiles = new Map<number, string>();
-      const limit = pLimit(darkroom.parallel);
+      const limit = pLimit(decodeQueue.parallel);
       try {
         await limit.map(pictures, async (picture) => {
           if (signal.aborted) return;

@@ -2,14 +2,14 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Project } from '@/collage/model';
 import { holdsWork } from '@/collage/project';
-import type { Shelf, Storage } from '@/services/storage';
+import type { DraftListing, Storage } from '@/services/storage';
 
 /** What Home lists. Every change reads the list afresh, whether it succeeded or not. */
-export interface LibraryState extends Shelf {
+export interface LibraryState extends DraftListing {
   failed: boolean;
   refresh(): Promise<void>;
   /** One project as it is stored now. The list may lag a Save, so nothing is opened from it. */
-  find(id: string): Promise<Shelf>;
+  find(id: string): Promise<DraftListing>;
   rename(id: string, name: string): Promise<Project>;
   duplicate(id: string): Promise<Project>;
   remove(id: string): Promise<void>;
@@ -17,7 +17,7 @@ export interface LibraryState extends Shelf {
   discardRecovery(id: string): Promise<void>;
 }
 
-const offered = ({ drafts, recoveries }: Shelf): Shelf => ({
+const offered = ({ drafts, recoveries }: DraftListing): DraftListing => ({
   drafts,
   recoveries: recoveries.filter(({ project, saved }) => holdsWork(project, saved)),
 });

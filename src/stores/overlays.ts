@@ -25,9 +25,9 @@ let lastId = 0;
 
 /**
  * Shows a sheet or dialog and resolves with its answer, or with undefined if it is dismissed.
- * Only one is open at a time, so a double tap raises it once.
+ * Only one is open at a time, so a double tap shows it once.
  */
-export function raise<T = void>(
+export function showOverlay<T = void>(
   render: (close: (answer?: T) => void) => ReactNode,
 ): Promise<T | undefined> {
   if (isCovered(overlayStore.getState())) return Promise.resolve(undefined);

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 
-import { createDarkroom, type Darkroom } from '@/services/darkroom';
+import { createDecodeQueue, type DecodeQueue } from '@/services/decodeQueue';
 import { createExporter, type Exporter } from '@/services/exporter';
 import { createStorage, type Storage } from '@/services/storage';
 import type { Services } from '@/services/types';
@@ -11,7 +11,7 @@ import { createSettingsStore, type SettingsState } from './settings';
 /** The services and all that is built on them, made once for the life of the app. */
 export interface Runtime extends Services {
   storage: Storage;
-  darkroom: Darkroom;
+  decodeQueue: DecodeQueue;
   exporter: Exporter;
   settings: StoreApi<SettingsState>;
   library: StoreApi<LibraryState>;
@@ -19,12 +19,12 @@ export interface Runtime extends Services {
 
 export function createRuntime(services: Services): Runtime {
   const storage = createStorage(services);
-  const darkroom = createDarkroom(services);
+  const decodeQueue = createDecodeQueue(services);
   return {
     ...services,
     storage,
-    darkroom,
-    exporter: createExporter(services, darkroom),
+    decodeQueue,
+    exporter: createExporter(services, decodeQueue),
     settings: createSettingsStore(storage),
     library: createLibraryStore(storage),
   };

@@ -9,11 +9,11 @@ import { showFailure, showToast } from './toast';
 export interface SettingsState {
   settings: Settings;
   /** A theme being tried on in the quiz. It is shown, not stored. */
-  trialTheme: ThemeName | null;
+  previewedTheme: ThemeName | null;
   /** Resolves with whether the settings could be read. */
   load(): Promise<boolean>;
   change(changes: Partial<Settings>): Promise<void>;
-  tryTheme(theme: ThemeName | null): void;
+  previewTheme(theme: ThemeName | null): void;
 }
 
 export function createSettingsStore(storage: Storage): StoreApi<SettingsState> {
@@ -22,8 +22,8 @@ export function createSettingsStore(storage: Storage): StoreApi<SettingsState> {
 
   return createStore<SettingsState>((set, get) => ({
     settings: DEFAULT_SETTINGS,
-    trialTheme: null,
-    tryTheme: (trialTheme) => set({ trialTheme }),
+    previewedTheme: null,
+    previewTheme: (previewedTheme) => set({ previewedTheme }),
 
     async load() {
       try {

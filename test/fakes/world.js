@@ -1,4 +1,4 @@
-import { openNew, openStored } from '@/stores/editor/opening';
+import { openNew, openStored } from '@/stores/editor/sessionInit';
 import { createSession } from '@/stores/editor/session';
 import { createRuntime } from '@/stores/runtime';
 
@@ -53,8 +53,8 @@ export function createWorld(disk = createDisk(), mounted = mount(disk)) {
       size: file.size ?? null,
     }));
 
-  function edit(opening = openNew(runtime, SETUP)) {
-    const session = createSession(runtime, opening);
+  function edit(init = openNew(runtime, SETUP)) {
+    const session = createSession(runtime, init);
     return { ...session, close: session.open(), state: session.store.getState };
   }
 
@@ -68,7 +68,7 @@ export function createWorld(disk = createDisk(), mounted = mount(disk)) {
 
     async saveDraft(name, photos = 2) {
       const session = edit();
-      await session.take(picked(photos));
+      await session.importPhotos(picked(photos));
       await session.autoPlace();
       await session.save(name);
       await session.close();

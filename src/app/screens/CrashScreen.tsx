@@ -3,7 +3,7 @@ import type { FallbackProps } from 'react-error-boundary';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Placard } from '@/components/Placard';
+import { EmptyState } from '@/components/EmptyState';
 import { SPACE } from '@/constants/metrics';
 import { useLibrary } from '@/context/runtime';
 import { t } from '@/i18n';
@@ -12,13 +12,13 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
   const refresh = useLibrary((state) => state.refresh);
   return (
     <ScrollView contentContainerStyle={styles.screen}>
-      <Placard title={t('crash.title')} text={t('crash.body')}>
+      <EmptyState title={t('crash.title')} text={t('crash.body')}>
         <Button
           label={t('crash.home')}
           onPress={() => void refresh().then(resetErrorBoundary)}
           style={styles.button}
         />
-      </Placard>
+      </EmptyState>
     </ScrollView>
   );
 }

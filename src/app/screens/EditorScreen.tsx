@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { SessionContext, useEditor, useSession } from '@/context/session';
 import { Editor } from '@/features/editor/components/Editor';
-import { settleChanges } from '@/features/editor/flows/saving';
+import { confirmLeave } from '@/features/editor/flows/saving';
 import { useOpenSession } from '@/features/editor/hooks/useOpenSession';
-import { ExportStage } from '@/features/export/components/ExportStage';
+import { ExportCanvas } from '@/features/export/components/ExportCanvas';
 import { useExport } from '@/features/export/hooks/useExport';
 import { isDirty } from '@/stores/editor/state';
 
@@ -15,7 +15,7 @@ import type { ScreenProps } from '../routes';
 function LeaveGuard({ navigation }: Pick<ScreenProps<'Editor'>, 'navigation'>): null {
   const session = useSession();
   usePreventRemove(useEditor(isDirty), async ({ data }) => {
-    if (await settleChanges(session)) navigation.dispatch(data.action);
+    if (await confirmLeave(session)) navigation.dispatch(data.action);
   });
   return null;
 }
@@ -27,7 +27,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
     <SessionContext value={session}>
       <LeaveGuard navigation={navigation} />
       <Editor onBack={navigation.goBack} onExport={exportCollage} />
-      <ExportStage />
+      <ExportCanvas />
     </SessionContext>
   );
 }

@@ -9,7 +9,7 @@ import { DraftList } from '@/features/drafts/components/DraftList';
 import { HomeBar } from '@/features/drafts/components/HomeBar';
 import { useSize } from '@/hooks/useSize';
 import { t } from '@/i18n';
-import type { Opening } from '@/stores/editor/opening';
+import type { SessionInit } from '@/stores/editor/sessionInit';
 
 import type { ScreenProps } from '../routes';
 
@@ -18,7 +18,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const refresh = useLibrary((state) => state.refresh);
   const edit = useCallback(
-    (opening: Opening) => navigation.navigate('Editor', opening),
+    (init: SessionInit) => navigation.navigate('Editor', init),
     [navigation],
   );
 

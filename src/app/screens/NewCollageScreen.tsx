@@ -12,7 +12,7 @@ import { Section } from '@/components/Section';
 import { TitleBar } from '@/components/TopBar';
 import { useRuntime } from '@/context/runtime';
 import { t } from '@/i18n';
-import { openNew } from '@/stores/editor/opening';
+import { openNew } from '@/stores/editor/sessionInit';
 
 import type { ScreenProps } from '../routes';
 

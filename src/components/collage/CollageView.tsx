@@ -9,7 +9,7 @@ interface Props extends Pick<PictureProps, 'scale' | 'onShown' | 'onBroken'> {
   scene: Scene;
   background: string;
   sourceOf(picture: Picture): PictureSource | null;
-  Drawer?: ComponentType<PictureProps>;
+  PictureComponent?: ComponentType<PictureProps>;
 }
 
 /** The one view of a collage, on screen and in the export: a background, the pictures, nothing else. */
@@ -18,7 +18,7 @@ export function CollageView({
   scale,
   background,
   sourceOf,
-  Drawer = PictureView,
+  PictureComponent = PictureView,
   ...events
 }: Props): ReactElement {
   const { width, height } = scene.size;
@@ -28,7 +28,7 @@ export function CollageView({
         const source = sourceOf(picture);
         return (
           source && (
-            <Drawer
+            <PictureComponent
               key={picture.cell}
               picture={picture}
               source={source}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { scaleRect, wholeOf, type Picture } from '@/collage/geometry';
 
-import { placed } from './placed';
+import { absoluteRect } from './absoluteRect';
 
 export interface PictureSource {
   uri: string;
@@ -44,7 +44,7 @@ export const PictureView = memo(function PictureView({
     ? wholeOf(rect)
     : scaleRect(behind, rect.width / region.width, rect.height / region.height);
   return (
-    <View style={[placed(rect), styles.clip]}>
+    <View style={[absoluteRect(rect), styles.clip]}>
       <Motion>
         <Image
           source={{ uri: source.uri }}
@@ -56,7 +56,7 @@ export const PictureView = memo(function PictureView({
           loading="eager"
           draggable={false}
           accessibilityLabel=""
-          style={placed(drawn)}
+          style={absoluteRect(drawn)}
           onDisplay={() => onShown?.(picture)}
           onError={() => onBroken?.(picture)}
         />

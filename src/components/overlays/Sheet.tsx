@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { COLUMN_WIDTH, RADIUS, SHADOW, SPACE } from '@/constants/metrics';
 import { themed } from '@/context/theme';
-import { useFootRoom } from '@/hooks/useFootRoom';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useMotion } from '@/hooks/useMotion';
 
 import { Text } from '../Text';
@@ -36,7 +36,7 @@ interface Props {
 export function Sheet({ title, subtitle, aside, children, footer, onTop }: Props): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const paddingBottom = useFootRoom();
+  const paddingBottom = useBottomPadding();
   const { closing, dismiss } = use(OverlayContext);
   const slide = useMotion(closing ? SINK : RISE);
 

@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import { raise } from '@/stores/overlays';
+import { showOverlay } from '@/stores/overlays';
 
 import { Button, type ButtonKind } from '../Button';
 import { Text } from '../Text';
@@ -21,7 +21,7 @@ export const ask = <const T,>(
   { title, body }: Question,
   answers: Answer<T>[],
 ): Promise<T | undefined> =>
-  raise<T>((close) => (
+  showOverlay<T>((close) => (
     <Dialog
       title={title}
       buttons={

@@ -7,7 +7,7 @@ import { TYPE } from '@/constants/type';
 import { useRuntime } from '@/context/runtime';
 import { themed, usePalette } from '@/context/theme';
 import { t } from '@/i18n';
-import { raise } from '@/stores/overlays';
+import { showOverlay } from '@/stores/overlays';
 
 import { Button } from '../Button';
 import { EvenRow } from '../EvenRow';
@@ -90,7 +90,7 @@ function NamePrompt({
 
 /** Resolves with a valid, trimmed name, or with undefined if the prompt is dismissed. */
 export const askName = (prompt: Prompt): Promise<string | undefined> =>
-  raise<string>((close) => <NamePrompt {...prompt} close={close} />);
+  showOverlay<string>((close) => <NamePrompt {...prompt} close={close} />);
 
 const useStyles = themed((colors) => ({
   caption: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACE.sm },

@@ -10,7 +10,7 @@ import { Chip, CHIP_GAP, GLYPH_BOX } from '../choices/Chip';
 import type { ChoiceProps } from '../choices/Choice';
 import { EvenRow } from '../EvenRow';
 import { Icon } from '../Icon';
-import { Tiles } from '../Tiles';
+import { LayoutGlyph } from '../LayoutGlyph';
 import { GridSteppers } from './GridSteppers';
 
 const nameOf = (grid: Grid): string =>
@@ -34,7 +34,7 @@ export function GridPicker({ value, onChange }: ChoiceProps<Grid>): ReactElement
             name={nameOf(preset)}
             chosen={!custom && sameGrid(preset, value)}
             glyph={(color) => (
-              <Tiles grid={preset} size={GLYPH_BOX} gap={2} radius={2} colors={[color]} />
+              <LayoutGlyph grid={preset} size={GLYPH_BOX} gap={2} radius={2} colors={[color]} />
             )}
             onPress={() => {
               setCustom(false);

@@ -8,9 +8,9 @@ import { SPACE } from '@/constants/metrics';
 import { themed } from '@/context/theme';
 import { t } from '@/i18n';
 
-import { Fitted } from '../Fitted';
+import { ScaleToFit } from '../ScaleToFit';
 import { canvasEdge } from '../surfaces';
-import { Tiles } from '../Tiles';
+import { LayoutGlyph } from '../LayoutGlyph';
 
 export function ShapePreview({
   shape,
@@ -28,10 +28,10 @@ export function ShapePreview({
       aria-label={t('setup.preview', { shape: shapeLabel(shape) })}
       style={[styles.stage, style]}
     >
-      <Fitted size={{ width, height }} style={styles.room}>
+      <ScaleToFit size={{ width, height }} style={styles.room}>
         {(scale) => (
           <View style={styles.canvas}>
-            <Tiles
+            <LayoutGlyph
               grid={shape}
               size={{ width: width * scale - SPACE.sm, height: height * scale - SPACE.sm }}
               gap={3}
@@ -39,7 +39,7 @@ export function ShapePreview({
             />
           </View>
         )}
-      </Fitted>
+      </ScaleToFit>
     </View>
   );
 }

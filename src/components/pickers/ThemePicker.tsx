@@ -10,7 +10,7 @@ import { Cards } from '../choices/Cards';
 import type { ChoiceProps } from '../choices/Choice';
 import { Segments } from '../choices/Segments';
 import type { IconName } from '../Icon';
-import { Tiles } from '../Tiles';
+import { LayoutGlyph } from '../LayoutGlyph';
 
 const ICONS: Record<ThemeName, IconName> = { light: 'sun', dark: 'moon', amoled: 'circle' };
 
@@ -19,7 +19,12 @@ function ThemeArt({ theme }: { theme: ThemeName }): ReactElement {
   return (
     <View style={[styles.screen, { backgroundColor: surface, borderColor: hairline }]}>
       <View style={[styles.title, { backgroundColor: muted }]} />
-      <Tiles grid={{ rows: 2, cols: 3 }} size={{ width: 58, height: 38 }} gap={2} radius={2} />
+      <LayoutGlyph
+        grid={{ rows: 2, cols: 3 }}
+        size={{ width: 58, height: 38 }}
+        gap={2}
+        radius={2}
+      />
       <View style={[styles.button, { backgroundColor: accent }]} />
     </View>
   );

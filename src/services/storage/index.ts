@@ -9,11 +9,11 @@ import { ignore } from '../failure';
 import type { Services } from '../types';
 import { createDrafts } from './drafts';
 import { createRecords } from './records';
-import { shelfOf } from './shelf';
+import { listingOf } from './listing';
 import { tidyProject } from './tidy';
 import type { Storage } from './types';
 
-export type { Recovery, Shelf, Storage } from './types';
+export type { Recovery, DraftListing, Storage } from './types';
 
 const SETTINGS_KEY = 'dozen/settings';
 const SETTINGS_VERSION = 1;
@@ -63,8 +63,8 @@ export function createStorage(services: Services): Storage {
         await keyValue.set(SETTINGS_KEY, JSON.stringify({ ...stored, ...changes }));
       }),
 
-    list: () => queued(async () => shelfOf(await records.readAll())),
-    find: (id) => queued(async () => shelfOf([await records.read(id)])),
+    list: () => queued(async () => listingOf(await records.readAll())),
+    find: (id) => queued(async () => listingOf([await records.read(id)])),
     save: (project, name) => queued(() => drafts.save(project, name)),
     rename: (id, name) => queued(() => drafts.rename(id, name)),
     duplicate: (id) => queued(() => drafts.duplicate(id)),

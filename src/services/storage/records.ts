@@ -1,5 +1,11 @@
 import type { Project } from '@/collage/model';
-import { decodeRecord, encodeRecord, isProject, unopenable, type Reading } from '@/collage/record';
+import {
+  decodeRecord,
+  encodeRecord,
+  isProject,
+  unopenable,
+  type ParsedRecord,
+} from '@/collage/record';
 
 import { Failure } from '../failure';
 import type { KeyValue } from '../types';
@@ -8,8 +14,8 @@ type Kind = 'draft' | 'recovery';
 
 /** The two records a project can have. */
 export interface Pair {
-  draft: Reading | null;
-  recovery: Reading | null;
+  draft: ParsedRecord | null;
+  recovery: ParsedRecord | null;
 }
 
 /** Projects as keys. There is no index to fall out of step: the keys' prefix is the index. */
@@ -29,14 +35,14 @@ const idOf = (key: string): string | undefined =>
 export const isStale = ({ draft, recovery }: Pair): boolean =>
   isProject(draft) && isProject(recovery) && recovery.revision < draft.revision;
 
-/** The project in a reading, or the failure that says why there is none. */
-export function opened(reading: Reading | null): Project {
-  if (isProject(reading)) return reading;
-  throw new Failure(reading?.problem ?? 'unreadable');
+/** The project in a record, or the failure that says why there is none. */
+export function opened(parsed: ParsedRecord | null): Project {
+  if (isProject(parsed)) return parsed;
+  throw new Failure(parsed?.problem ?? 'unreadable');
 }
 
 export function createRecords(keyValue: KeyValue): Records {
-  const readOne = (kind: Kind, id: string): Promise<Reading | null> =>
+  const readOne = (kind: Kind, id: string): Promise<ParsedRecord | null> =>
     keyValue.get(keyOf(kind, id)).then(
       (text) => (text === null ? null : decodeRecord(id, text)),
       () => unopenable(id, 'unreadable'),
@@ -57,7 +63,7 @@ export function createRecords(keyValue: KeyValue): Records {
     async readAll() {
       const keys = await keyValue.keys();
       const listed = new Set(keys);
-      const readListed = async (kind: Kind, id: string): Promise<Reading | null> =>
+      const readListed = async (kind: Kind, id: string): Promise<ParsedRecord | null> =>
         listed.has(keyOf(kind, id))
           ? ((await readOne(kind, id)) ?? unopenable(id, 'damaged'))
           : null;

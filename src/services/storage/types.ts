@@ -1,5 +1,5 @@
 import type { Photo, Project } from '@/collage/model';
-import type { Reading } from '@/collage/record';
+import type { ParsedRecord } from '@/collage/record';
 import type { Renditions } from '@/collage/renditions';
 import type { Settings } from '@/collage/settings';
 
@@ -9,9 +9,9 @@ export interface Recovery {
   saved: Project | null;
 }
 
-export interface Shelf {
+export interface DraftListing {
   /** Newest first, those that cannot be opened included. */
-  drafts: Reading[];
+  drafts: ParsedRecord[];
   /** Unsaved work, newest first. */
   recoveries: Recovery[];
 }
@@ -21,9 +21,9 @@ export interface Storage {
   loadSettings(): Promise<Settings>;
   saveSettings(changes: Partial<Settings>): Promise<void>;
 
-  list(): Promise<Shelf>;
-  /** The shelf with one project on it. */
-  find(id: string): Promise<Shelf>;
+  list(): Promise<DraftListing>;
+  /** The listing of one project. */
+  find(id: string): Promise<DraftListing>;
   /** Writes one record and copies no photo. A name that is taken gets a suffix. */
   save(project: Project, name: string): Promise<Project>;
   rename(id: string, name: string): Promise<Project>;

@@ -12,7 +12,7 @@ type ExportStatus =
   | { phase: 'failed'; failure: Failure };
 
 /** What the off-screen view is to draw, and how it answers. */
-export interface Staging {
+export interface CaptureRequest {
   serial: number;
   scene: Scene;
   tiles: Map<number, string>;
@@ -22,7 +22,7 @@ export interface Staging {
 
 export interface ExportState {
   status: ExportStatus;
-  staging: Staging | null;
+  captureRequest: CaptureRequest | null;
   /** Exports still at work, cancelled ones that have yet to stop included. */
   unfinished: number;
   /** Resolves with null if it fails, is cancelled, or another export is still running. */
@@ -40,7 +40,7 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
 
   return createStore<ExportState>((set, get) => ({
     status: { phase: 'running', progress: 0 },
-    staging: null,
+    captureRequest: null,
     unfinished: 0,
 
     async start(scene) {
@@ -49,7 +49,7 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
       const report = (status: ExportStatus): void => {
         if (!signal.aborted) set({ status });
       };
-      let staging: Staging | null = null;
+      let captureRequest: CaptureRequest | null = null;
 
       set({ unfinished: get().unfinished + 1 });
       report({ phase: 'running', progress: PROGRESS.started });
@@ -61,8 +61,8 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
           onProgress: (progress) => report({ phase: 'running', progress }),
           present: (cut) =>
             new Promise((onReady, onFail) => {
-              staging = { serial: ++serial, scene, tiles: cut, onReady, onFail };
-              set({ staging });
+              captureRequest = { serial: ++serial, scene, tiles: cut, onReady, onFail };
+              set({ captureRequest });
             }),
         });
         if (exported) report({ phase: 'saved', exported });
@@ -71,7 +71,7 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
         report({ phase: 'failed', failure: asFailure(error) });
         return null;
       } finally {
-        if (get().staging === staging) set({ staging: null });
+        if (get().captureRequest === captureRequest) set({ captureRequest: null });
         set({ unfinished: get().unfinished - 1 });
         // Aborting silences the tiles that are still being cut after one of them failed.
         if (running?.signal === signal) {
@@ -85,8 +85,8 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
       if (!running || !canCancel(get().status)) return false;
       running.abort();
       running = null;
-      // The stage may be gone before it answers, and the next export must not wait for it.
-      get().staging?.onFail(asFailure(null));
+      // The export canvas may be gone before it answers, and the next export must not wait for it.
+      get().captureRequest?.onFail(asFailure(null));
       return true;
     },
   }));

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { fillSlot, importLimit, reserveSlots, strike } from '@/collage/workspace';
+import { fillSlot, importLimit, reserveSlots, purgeSlot } from '@/collage/workspace';
 import { t } from '@/i18n';
 import { diagnose } from '@/services/disk';
 import { asFailure, type Failure } from '@/services/failure';
@@ -19,11 +19,11 @@ export interface Importing {
   /** Opens the picker, if it may, and resolves with what was picked. */
   pick(): Promise<PickedPhoto[]>;
   /** Puts photos in the strip, and resolves with those that could not be. */
-  take(picked: PickedPhoto[]): Promise<Skipped[]>;
+  importPhotos(picked: PickedPhoto[]): Promise<Skipped[]>;
   recheckAccess(): Promise<void>;
 }
 
-interface Neighbours {
+interface ImportDeps {
   notify(text: string): void;
   beforePicker(): Promise<void>;
   closed: AbortSignal;
@@ -31,8 +31,8 @@ interface Neighbours {
 
 export function createImporting(
   store: EditorStore,
-  { picker, files, darkroom, system }: Runtime,
-  { notify, beforePicker, closed }: Neighbours,
+  { picker, files, decodeQueue, system }: Runtime,
+  { notify, beforePicker, closed }: ImportDeps,
 ): Importing {
   const { getState, setState } = store;
   const limit = pLimit(1);
@@ -40,7 +40,7 @@ export function createImporting(
   async function importOne(picked: PickedPhoto, id: string): Promise<Failure | null> {
     try {
       if (closed.aborted) throw new Error('The editor has closed');
-      const { photo, uris } = await importPhoto(files, darkroom, {
+      const { photo, uris } = await importPhoto(files, decodeQueue, {
         picked,
         id,
         folder: getState().project.id,
@@ -51,7 +51,7 @@ export function createImporting(
       }));
       return null;
     } catch (error) {
-      setState(({ workspace }) => ({ workspace: strike(workspace, id) }));
+      setState(({ workspace }) => ({ workspace: purgeSlot(workspace, id) }));
       return asFailure(error);
     }
   }
@@ -82,7 +82,7 @@ export function createImporting(
       }
     },
 
-    async take(all) {
+    async importPhotos(all) {
       if (all.length === 0) return [];
       const jobs = all
         .slice(0, importLimit(getState().workspace))
@@ -105,7 +105,7 @@ export function createImporting(
       const results = await limit.map(jobs, async ({ picked, id }, index): Promise<Skipped[]> => {
         const failure = await importOne(picked, id);
         // One more than can decode, so that copying one photo's files overlaps decoding the next.
-        limit.concurrency = darkroom.parallel + 1;
+        limit.concurrency = decodeQueue.parallel + 1;
         return failure
           ? [{ name: picked.name ?? t('strip.unnamedFile', { photo: index + 1 }), failure }]
           : [];

@@ -4,11 +4,11 @@ import { createTiles } from '@/services/tiles';
 
 import type { Runtime } from '../runtime';
 import { until } from '../until';
-import { cutAhead } from './cutAhead';
+import { precutTiles } from './precutTiles';
 import { createEditing, type Editing } from './editing';
 import { createExportStore, type ExportState } from './exporting';
 import { createImporting, type Importing } from './importing';
-import type { Opening } from './opening';
+import type { SessionInit } from './sessionInit';
 import { createRecoveryKeeper } from './recovery';
 import { createEditorStore, currentProject, importsDone, type EditorStore } from './state';
 
@@ -26,13 +26,13 @@ export interface Session extends Editing, Importing {
   open(): () => Promise<void>;
 }
 
-export function createSession(runtime: Runtime, opening: Opening): Session {
-  const { storage, system, files, darkroom, exporter, settings } = runtime;
+export function createSession(runtime: Runtime, init: SessionInit): Session {
+  const { storage, system, files, decodeQueue, exporter, settings } = runtime;
   const longEdge = settings.getState().settings.exportLongEdge;
   const closing = new AbortController();
 
-  const store = createEditorStore(opening);
-  const tiles = createTiles(files, darkroom, opening.project.id);
+  const store = createEditorStore(init);
+  const tiles = createTiles(files, decodeQueue, init.project.id);
   const recovery = createRecoveryKeeper(store, storage);
   const editing = createEditing(store, system);
   const exporting = createExportStore(exporter, tiles);
@@ -58,10 +58,10 @@ export function createSession(runtime: Runtime, opening: Opening): Session {
     },
 
     open() {
-      const release = storage.hold(opening.project.id);
+      const release = storage.hold(init.project.id);
       const stops = [
         recovery.watch(),
-        cutAhead(store, tiles, longEdge),
+        precutTiles(store, tiles, longEdge),
         exporting.getState().cancel,
       ];
       return async () => {

@@ -5,7 +5,7 @@ import { sameContent } from '@/collage/project';
 import { contentOf, isImporting, openWorkspace, type Workspace } from '@/collage/workspace';
 
 import { until } from '../until';
-import type { Opening } from './opening';
+import type { SessionInit } from './sessionInit';
 
 /** A short message that takes the hint's place for a moment. */
 interface Notice {
@@ -13,7 +13,7 @@ interface Notice {
   undoable?: boolean;
 }
 
-export interface EditorState extends Omit<Opening, 'picked'> {
+export interface EditorState extends Omit<SessionInit, 'picked'> {
   workspace: Workspace;
   selectedPhotoId: string | null;
   touchedCell: number;
@@ -28,7 +28,7 @@ export interface EditorState extends Omit<Opening, 'picked'> {
 
 export type EditorStore = StoreApi<EditorState>;
 
-export const createEditorStore = ({ project, saved, uris }: Opening): EditorStore =>
+export const createEditorStore = ({ project, saved, uris }: SessionInit): EditorStore =>
   createStore<EditorState>(() => ({
     project,
     saved,

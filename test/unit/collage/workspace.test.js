@@ -22,7 +22,7 @@ import {
   redo,
   removePhoto,
   reserveSlots,
-  strike,
+  purgeSlot,
   stripOf,
   undo,
 } from '@/collage/workspace';
@@ -92,7 +92,7 @@ test("an import that needs a removed photo's place makes the oldest removal fina
 
 test('an import that fails makes no removal final', () => {
   const removed = removePhoto(start(36), 'p0');
-  expect(strike(reserveSlots(removed, ['bad']), 'bad')).toEqual(removed);
+  expect(purgeSlot(reserveSlots(removed, ['bad']), 'bad')).toEqual(removed);
 });
 
 test('10,000 random edits keep every promise', () => {
@@ -118,7 +118,7 @@ test('10,000 random edits keep every promise', () => {
     (w, a) => removePhoto(w, among(w.slots, a)?.id),
     (w, a, b, step) => reserveSlots(w, ids(a % 15, `${step}-`)),
     (w, a) => fillSlot(w, photo(pending(w, a))),
-    (w, a) => strike(w, pending(w, a)),
+    (w, a) => purgeSlot(w, pending(w, a)),
     undo,
     undo,
     redo,

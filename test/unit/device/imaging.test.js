@@ -3,7 +3,7 @@ import '../../fakes/phone/install';
 import { Directory, Paths } from 'expo-file-system';
 
 import { wholeOf } from '@/collage/geometry';
-import { createDarkroom } from '@/services/darkroom';
+import { createDecodeQueue } from '@/services/decodeQueue';
 import { createCapture } from '@/services/device/capture';
 import { files } from '@/services/device/files';
 import { imaging } from '@/services/device/imaging';
@@ -11,7 +11,7 @@ import { imaging } from '@/services/device/imaging';
 import { phone, writePicture } from '../../fakes/phone/state';
 
 const reduce = (picture, size, encoding = { format: 'jpeg', quality: 0.9 }) =>
-  createDarkroom({ imaging, files }).develop(
+  createDecodeQueue({ imaging, files }).withImage(
     writePicture('ImagePicker', picture),
     1440,
     (decoded) => decoded.cut(wholeOf(decoded), size, encoding),

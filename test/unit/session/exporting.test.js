@@ -13,7 +13,7 @@ let world, session;
 beforeEach(async () => {
   world = createWorld();
   session = await world.reopen(await world.saveDraft('Trip', 3));
-  session.exporting.subscribe(({ staging }) => staging?.onReady('view'));
+  session.exporting.subscribe(({ captureRequest }) => captureRequest?.onReady('view'));
   world.imaging.decode.mockClear();
 });
 

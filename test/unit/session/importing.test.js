@@ -19,14 +19,14 @@ test('placeholders appear at once, and each photo is decoded once, bounded, one 
     return { ...(await decode(uri)), release: () => open-- };
   });
   const picked = world.picked(12);
-  const importing = session.take(picked);
+  const importing = session.importPhotos(picked);
   expect(strip().map(({ photo }) => photo)).toEqual(Array(12).fill(null));
   expect(await importing).toEqual([]);
   expect(world.imaging.decode.mock.calls).toEqual(picked.map(({ uri }) => [uri, 1440]));
 });
 
 test('Auto-place during an import waits, and follows the order of picking', async () => {
-  void session.take(world.picked(4));
+  void session.importPhotos(world.picked(4));
   await session.autoPlace();
   const { cells } = session.state().workspace.history.present.collage;
   expect(cells.map(({ photoId }) => photoId)).toEqual(strip().map(({ id }) => id));
@@ -39,7 +39,7 @@ test.each([
   ['undecodable', {}, 'notAPhoto', 1],
 ])('a file that is %s is skipped and leaves nothing', async (_, file, kind, decodes) => {
   const before = session.state().workspace;
-  expect(await session.take(world.picked(1, file))).toMatchObject([
+  expect(await session.importPhotos(world.picked(1, file))).toMatchObject([
     { name: 'photo.jpg', failure: { kind } },
   ]);
   expect(world.imaging.decode).toHaveBeenCalledTimes(decodes);
@@ -48,9 +48,9 @@ test.each([
 });
 
 test('the picker opens once for a double tap, for as many as there is room for, and not at all when full', async () => {
-  for (const count of [12, 12, 6]) await session.take(world.picked(count));
+  for (const count of [12, 12, 6]) await session.importPhotos(world.picked(count));
   await Promise.all([session.pick(), session.pick()]);
-  await session.take(world.picked(12));
+  await session.importPhotos(world.picked(12));
   await session.pick();
   expect(world.picker.pick.mock.calls).toEqual([[6]]);
   expect(strip()).toHaveLength(36);
@@ -67,7 +67,7 @@ test('a denial is lifted once access has been given', async () => {
 });
 
 test('discarding in mid-import leaves no file and no record', async () => {
-  void session.take(world.picked(12));
+  void session.importPhotos(world.picked(12));
   await session.discard();
   await session.close();
   expect([world.disk.files.size, world.disk.values.size]).toEqual([0, 0]);

@@ -53,7 +53,7 @@ test('a recovery record that a Save failed to remove is not offered over the new
 
 test('Save waits for imports and keeps the history; an edit made meanwhile stays unsaved', async () => {
   const session = world.edit();
-  void session.take(world.picked(3));
+  void session.importPhotos(world.picked(3));
   const { set } = world.keyValue;
   world.keyValue.set = (...entry) => {
     session.edit(changeFit('fill'));
@@ -71,7 +71,7 @@ test.each([
   ['activity', (session) => void session.close()],
 ])('a pick that outlived the %s opens in the project that asked for it', async (_, destroy) => {
   const older = world.edit();
-  await older.take(world.picked(1));
+  await older.importPhotos(world.picked(1));
   await older.close();
 
   const session = world.edit();

@@ -83,7 +83,7 @@ test('removing a photo, adding another and discarding leaves the saved draft who
   const before = [...world.disk.files.keys()];
   const session = await world.reopen(draft);
   session.removePhoto(draft.photos[0].id);
-  await session.take(world.picked(1));
+  await session.importPhotos(world.picked(1));
   await session.flush();
   world.imaging.clearCache.mockClear();
   await session.discard();
@@ -164,7 +164,7 @@ test('when the keys cannot be listed, Home says so and nothing is swept', async 
 
 test('tidying leaves the open project and its cached files alone', async () => {
   const session = world.edit();
-  await session.take(world.picked(1));
+  await session.importPhotos(world.picked(1));
   world.picked(1);
   await world.storage.tidy();
   expect(world.disk.files.size).toBe(4);

@@ -8,12 +8,12 @@ import { createWorld } from '../../fakes/world';
 const JOBS = {
   import: inEditor(async (world, session, begin) => {
     begin();
-    const skipped = await session.take(world.picked(2));
+    const skipped = await session.importPhotos(world.picked(2));
     if (skipped.length > 0) throw skipped[0].failure;
     await session.save('Trip');
   }),
   save: inEditor(async (world, session, begin) => {
-    await session.take(world.picked(2));
+    await session.importPhotos(world.picked(2));
     await session.flush();
     session.removePhoto(session.state().project.photos[0].id);
     session.edit(changeFit('fill'));
@@ -22,7 +22,7 @@ const JOBS = {
   }),
   'first save': async (world, draft, begin) => {
     const session = world.edit();
-    await session.take(world.picked(1));
+    await session.importPhotos(world.picked(1));
     begin();
     await session.save('Trip').finally(session.close);
   },

@@ -2,7 +2,7 @@ import equal from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isProject, type Reading } from '@/collage/record';
+import { isProject, type ParsedRecord } from '@/collage/record';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Press } from '@/components/Press';
@@ -18,7 +18,7 @@ import { nameOf } from '../labels';
 import { ProjectThumb } from './ProjectThumb';
 
 interface Props {
-  draft: Reading;
+  draft: ParsedRecord;
   caption: string;
   width: number;
   onOpen(id: string): void;

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
-import { Placard } from '@/components/Placard';
+import { EmptyState } from '@/components/EmptyState';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
@@ -11,7 +11,7 @@ import { TYPE } from '@/constants/type';
 import { useLibrary } from '@/context/runtime';
 import { useSize } from '@/hooks/useSize';
 import { t } from '@/i18n';
-import type { Opening } from '@/stores/editor/opening';
+import type { SessionInit } from '@/stores/editor/sessionInit';
 
 import { useNow } from '../hooks/useNow';
 import { useOpeners } from '../hooks/useOpeners';
@@ -21,7 +21,7 @@ import { RecoveryCard } from './RecoveryCard';
 import { TemplateRow } from './TemplateRow';
 
 /** Lets the last row scroll clear of the floating button. */
-const FOOT_ROOM = 104;
+const BOTTOM_PADDING = 104;
 
 /** Home's scrolling part: unsaved work, templates, and those drafts that are in view. */
 export function DraftList({
@@ -29,7 +29,7 @@ export function DraftList({
   onOpen,
 }: {
   width: number;
-  onOpen(opening: Opening): void;
+  onOpen(init: SessionInit): void;
 }): ReactElement {
   const { drafts, recoveries, failed, refresh } = useLibrary((state) => state);
   const { start, resume, open } = useOpeners(onOpen);
@@ -54,7 +54,7 @@ export function DraftList({
       maxToRenderPerBatch={2}
       windowSize={3}
       columnWrapperStyle={styles.row}
-      contentContainerStyle={[styles.list, { paddingBottom: bottom + FOOT_ROOM }]}
+      contentContainerStyle={[styles.list, { paddingBottom: bottom + BOTTOM_PADDING }]}
       renderItem={({ item }) => (
         <DraftCard
           draft={item}
@@ -88,9 +88,9 @@ export function DraftList({
         </View>
       }
       ListEmptyComponent={
-        <Placard text={t(failed ? 'home.loadFailed' : 'home.empty')}>
+        <EmptyState text={t(failed ? 'home.loadFailed' : 'home.empty')}>
           {failed && <Button small kind="outline" label={t('common.retry')} onPress={refresh} />}
-        </Placard>
+        </EmptyState>
       }
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { Mark } from '@/components/Tiles';
+import { Logo } from '@/components/Logo';
 import { TopBar } from '@/components/TopBar';
 import { SPACE } from '@/constants/metrics';
 import { useLibrary } from '@/context/runtime';
@@ -15,7 +15,7 @@ export function HomeBar({ onSettings }: { onSettings(): void }): ReactElement {
   const count = useLibrary(({ drafts }) => drafts.length);
   return (
     <TopBar style={styles.bar}>
-      <Mark width={48} />
+      <Logo width={48} />
       <View style={styles.words}>
         <Text role="heading" variant="title">
           {t('common.appName')}

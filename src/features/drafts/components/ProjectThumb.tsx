@@ -6,7 +6,7 @@ import { layOut, scaleRect } from '@/collage/geometry';
 import type { Project } from '@/collage/model';
 import { DEFAULT_SETTINGS } from '@/collage/settings';
 import { CollageView } from '@/components/collage/CollageView';
-import { placed } from '@/components/collage/placed';
+import { absoluteRect } from '@/components/collage/absoluteRect';
 import { Icon } from '@/components/Icon';
 import { useRuntime } from '@/context/runtime';
 import { themed, usePalette } from '@/context/theme';
@@ -60,7 +60,7 @@ export const ProjectThumb = memo(function ProjectThumb({
           if (photoId && thumbs[photoId] !== null) return null;
           const rect = scaleRect(cell, scale);
           return (
-            <View key={index} style={[placed(rect), styles.square, styles.vacant]}>
+            <View key={index} style={[absoluteRect(rect), styles.square, styles.vacant]}>
               {photoId && (
                 <Icon
                   name="broken-image"

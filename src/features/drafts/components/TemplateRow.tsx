@@ -8,7 +8,7 @@ import { TEMPLATES } from '@/collage/templates';
 import { Press } from '@/components/Press';
 import { cardSurface } from '@/components/surfaces';
 import { Text } from '@/components/Text';
-import { Tiles } from '@/components/Tiles';
+import { LayoutGlyph } from '@/components/LayoutGlyph';
 import { SPACE } from '@/constants/metrics';
 import { themed } from '@/context/theme';
 import { t } from '@/i18n';
@@ -41,7 +41,12 @@ export const TemplateRow = memo(function TemplateRow({
           >
             <View style={styles.art}>
               {setup && (
-                <Tiles grid={setup} size={canvasSize(setup.aspect, ART_SIDE)} gap={3} radius={3} />
+                <LayoutGlyph
+                  grid={setup}
+                  size={canvasSize(setup.aspect, ART_SIDE)}
+                  gap={3}
+                  radius={3}
+                />
               )}
             </View>
             <Text variant="note" weight="semibold">

@@ -1,4 +1,4 @@
-import { isProject, type Reading } from '@/collage/record';
+import { isProject, type ParsedRecord } from '@/collage/record';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/overlays/ask';
 import { askName } from '@/components/overlays/askName';
@@ -6,13 +6,13 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { Row, RowGroup } from '@/components/Row';
 import { t } from '@/i18n';
 import type { LibraryState } from '@/stores/library';
-import { raise } from '@/stores/overlays';
+import { showOverlay } from '@/stores/overlays';
 import { showFailure, showToast } from '@/stores/toast';
 
 import { nameOf } from '../labels';
 
 /** Resolves with what to report, or with null if the user thought better of it. */
-type Option = (library: LibraryState, draft: Reading) => Promise<string | null>;
+type Option = (library: LibraryState, draft: ParsedRecord) => Promise<string | null>;
 
 const rename: Option = async (library, draft) => {
   const wanted = await askName({
@@ -40,8 +40,8 @@ const remove: Option = async (library, draft) => {
   return t('draft.deleted');
 };
 
-export async function offerOptions(library: LibraryState, draft: Reading): Promise<void> {
-  const option = await raise<Option>((close) => (
+export async function offerOptions(library: LibraryState, draft: ParsedRecord): Promise<void> {
+  const option = await showOverlay<Option>((close) => (
     <Sheet
       title={nameOf(draft)}
       footer={<Button label={t('common.cancel')} kind="plain" onPress={close} />}

@@ -6,7 +6,7 @@ import { useRuntime } from '@/context/runtime';
 import { t } from '@/i18n';
 import type { Recovery } from '@/services/storage';
 import { opened } from '@/services/storage/records';
-import { openNew, openStored, type Opening } from '@/stores/editor/opening';
+import { openNew, openStored, type SessionInit } from '@/stores/editor/sessionInit';
 import type { LibraryState } from '@/stores/library';
 import { showFailure } from '@/stores/toast';
 
@@ -20,10 +20,10 @@ const unsavedVersion: Chooser = async (library, id) => (await library.find(id)).
 /** The saved draft, unless it has unsaved changes and the user wants those. */
 const eitherVersion: Chooser = async (library, id) => {
   const {
-    drafts: [reading = null],
+    drafts: [parsed = null],
     recoveries: [recovery],
   } = await library.find(id);
-  const draft = opened(reading);
+  const draft = opened(parsed);
   if (recovery) {
     const answer = await ask(
       { title: t('recovery.whichTitle'), body: t('recovery.whichBody', { name: nameOf(draft) }) },
@@ -45,7 +45,7 @@ interface Openers {
 }
 
 /** Home's three ways into the editor. */
-export function useOpeners(onOpen: (opening: Opening) => void): Openers {
+export function useOpeners(onOpen: (init: SessionInit) => void): Openers {
   const runtime = useRuntime();
   return useMemo(() => {
     async function enter(choose: Chooser, id: string): Promise<void> {

@@ -9,7 +9,7 @@ import { useEditor, useSession } from '@/context/session';
 import { themed } from '@/context/theme';
 import { useCompact } from '@/hooks/useCompact';
 
-import { useDivider } from '../hooks/useDivider';
+import { useSeparator } from '../hooks/useSeparator';
 import { EditorBar } from './EditorBar';
 import { Stage } from './Stage';
 import { Strip } from './strip/Strip';
@@ -48,7 +48,7 @@ export function Editor({ onBack, onExport }: { onBack(): void; onExport(): void 
         onLayout={({ nativeEvent }) => setStageTop(nativeEvent.layout.y)}
       >
         <Stage top={stageTop} />
-        <View style={[styles.panel, useDivider('Top')]}>
+        <View style={[styles.panel, useSeparator('Top')]}>
           <Strip compact={compact} />
           <View style={styles.fit}>
             <FitToggle />

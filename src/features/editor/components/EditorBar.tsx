@@ -10,7 +10,7 @@ import { themed } from '@/context/theme';
 import { t } from '@/i18n';
 
 import { saveDraft } from '../flows/saving';
-import { useDivider } from '../hooks/useDivider';
+import { useSeparator } from '../hooks/useSeparator';
 
 export function EditorBar({ onBack }: { onBack(): void }): ReactElement {
   const styles = useStyles();
@@ -18,11 +18,11 @@ export function EditorBar({ onBack }: { onBack(): void }): ReactElement {
   const canUndo = useEditor(({ workspace }) => workspace.history.past.length > 0);
   const canRedo = useEditor(({ workspace }) => workspace.history.future.length > 0);
   return (
-    <TopBar style={useDivider('Bottom')}>
+    <TopBar style={useSeparator('Bottom')}>
       <View style={styles.side}>
         <BackButton onPress={onBack} />
       </View>
-      <View style={[styles.capsule, useDivider('')]}>
+      <View style={[styles.capsule, useSeparator('')]}>
         <IconButton
           icon="rotate-ccw"
           size={18}
@@ -31,7 +31,7 @@ export function EditorBar({ onBack }: { onBack(): void }): ReactElement {
           onPress={session.undo}
           style={styles.step}
         />
-        <View style={[styles.rule, useDivider('Left')]} />
+        <View style={[styles.rule, useSeparator('Left')]} />
         <IconButton
           icon="rotate-cw"
           size={18}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Fitted } from '@/components/Fitted';
+import { ScaleToFit } from '@/components/ScaleToFit';
 import { useEditor } from '@/context/session';
 import { themed } from '@/context/theme';
 import { useScene } from '@/hooks/useScene';
@@ -21,12 +21,12 @@ export function Stage({ top }: { top: number }): ReactElement {
   return (
     <View style={styles.stage}>
       {free && <StatusLine />}
-      <Fitted
+      <ScaleToFit
         size={scene.size}
         style={free ? styles.room : { height: sheetTop - top - 2 * MARGIN, margin: MARGIN }}
       >
         {(scale) => <Canvas scene={scene} scale={scale} />}
-      </Fitted>
+      </ScaleToFit>
       {free && <Hint />}
     </View>
   );

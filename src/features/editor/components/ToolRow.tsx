@@ -12,7 +12,7 @@ import { themed } from '@/context/theme';
 import { t } from '@/i18n';
 
 import { TOOLS } from '../config/tools';
-import { useDivider } from '../hooks/useDivider';
+import { useSeparator } from '../hooks/useSeparator';
 
 interface ToolProps extends PressProps {
   icon: IconName;
@@ -46,7 +46,7 @@ export function ToolRow({ onExport }: { onExport(): void }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const empty = useEditor(({ workspace }) => !collageOf(workspace).cells.some(Boolean));
   return (
-    <View style={[styles.row, useDivider('Top'), { paddingBottom: bottom }]}>
+    <View style={[styles.row, useSeparator('Top'), { paddingBottom: bottom }]}>
       {TOOLS.map(({ run, ...look }) => (
         <View key={look.label} style={styles.slot}>
           <ToolButton {...look} onPress={() => run(session)} />

@@ -6,13 +6,13 @@ import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import type { PickedPhoto } from '@/services/types';
 import type { Session } from '@/stores/editor/session';
-import { isCovered, overlayStore, raise } from '@/stores/overlays';
+import { isCovered, overlayStore, showOverlay } from '@/stores/overlays';
 import { showFailure } from '@/stores/toast';
 import { until } from '@/stores/until';
 
 /** Imports what was picked, and says which photos were skipped and why. */
 export async function importPicked(session: Session, picked: PickedPhoto[]): Promise<void> {
-  const skipped = await session.take(picked);
+  const skipped = await session.importPhotos(picked);
   const [first] = skipped;
   if (!first) return;
   const title = t('strip.skipped', { count: skipped.length });
@@ -20,7 +20,7 @@ export async function importPicked(session: Session, picked: PickedPhoto[]): Pro
     return showFailure(first.failure, title);
 
   await until(overlayStore, (state) => !isCovered(state));
-  await raise((close) => (
+  await showOverlay((close) => (
     <Dialog title={title} buttons={<Button label={t('common.ok')} onPress={close} />}>
       {skipped.map(({ name, failure }, index) => (
         <View key={index} accessible>

@@ -32,7 +32,7 @@ export async function saveDraft(session: Session): Promise<boolean> {
 }
 
 /** Asks what to do with unsaved changes. Resolves with whether the editor may close. */
-export async function settleChanges(session: Session): Promise<boolean> {
+export async function confirmLeave(session: Session): Promise<boolean> {
   const { name } = session.store.getState().project;
   const body = name ? t('editor.leaveNamed', { name }) : t('editor.leaveNew');
   const answer = await ask({ title: t('editor.leaveTitle'), body }, [

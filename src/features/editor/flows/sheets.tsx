@@ -4,7 +4,7 @@ import { collageOf } from '@/collage/workspace';
 import { SessionContext } from '@/context/session';
 import { t } from '@/i18n';
 import type { Session } from '@/stores/editor/session';
-import { isCovered, overlayStore, raise } from '@/stores/overlays';
+import { isCovered, overlayStore, showOverlay } from '@/stores/overlays';
 
 import { AdjustSheet } from '../components/adjust/AdjustSheet';
 import { LayoutSheet } from '../components/LayoutSheet';
@@ -14,7 +14,7 @@ export async function openLayout(session: Session): Promise<void> {
   if (isCovered(overlayStore.getState())) return;
   const { store } = session;
   store.setState(({ workspace }) => ({ trialLayout: collageOf(workspace) }));
-  const layout = await raise<Layout>((close) => (
+  const layout = await showOverlay<Layout>((close) => (
     <SessionContext value={session}>
       <LayoutSheet close={close} />
     </SessionContext>
@@ -27,7 +27,7 @@ export function openAdjust(session: Session, swapping = false): void {
   if (filledCells(collageOf(session.store.getState().workspace)).length === 0) {
     return session.notify(t('hint.nothingToAdjust'));
   }
-  void raise((close) => (
+  void showOverlay((close) => (
     <SessionContext value={session}>
       <AdjustSheet startSwapping={swapping} close={close} />
     </SessionContext>

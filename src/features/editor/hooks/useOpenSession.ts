@@ -3,17 +3,17 @@ import { AppState } from 'react-native';
 
 import { useRuntime } from '@/context/runtime';
 import { ignore } from '@/services/failure';
-import type { Opening } from '@/stores/editor/opening';
+import type { SessionInit } from '@/stores/editor/sessionInit';
 import { createSession, type Session } from '@/stores/editor/session';
 
 import { importPicked } from '../flows/addPhotos';
 
 /** A session that lasts as long as the screen, and writes unsaved work before the app is put away. */
-export function useOpenSession(opening: Opening): Session {
+export function useOpenSession(init: SessionInit): Session {
   const runtime = useRuntime();
   const [{ session, picked }] = useState(() => ({
-    session: createSession(runtime, opening),
-    picked: opening.picked,
+    session: createSession(runtime, init),
+    picked: init.picked,
   }));
 
   useEffect(() => {

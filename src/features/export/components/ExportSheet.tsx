@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { CollageView } from '@/components/collage/CollageView';
 import { previewsFrom } from '@/components/collage/sources';
 import { EvenRow } from '@/components/EvenRow';
-import { Fitted } from '@/components/Fitted';
+import { ScaleToFit } from '@/components/ScaleToFit';
 import { Sheet } from '@/components/overlays/Sheet';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
@@ -69,7 +69,7 @@ export function ExportSheet({ scene, onRetry, onShare, close }: Props): ReactEle
     >
       {outcome?.phase === 'failed' && <ExportProblem failure={outcome.failure} />}
       <View style={styles.well}>
-        <Fitted
+        <ScaleToFit
           accessible
           role="img"
           aria-label={t('export.picture')}
@@ -80,7 +80,7 @@ export function ExportSheet({ scene, onRetry, onShare, close }: Props): ReactEle
           {(scale) => (
             <CollageView scene={scene} scale={scale} background={background} sourceOf={sourceOf} />
           )}
-        </Fitted>
+        </ScaleToFit>
         <ExportProgress />
       </View>
     </Sheet>

@@ -6,7 +6,7 @@ import { useRuntime } from '@/context/runtime';
 import { SessionContext } from '@/context/session';
 import { t } from '@/i18n';
 import type { Session } from '@/stores/editor/session';
-import { isCovered, overlayStore, raise } from '@/stores/overlays';
+import { isCovered, overlayStore, showOverlay } from '@/stores/overlays';
 import { hideToast, showFailure, showToast, type Toast } from '@/stores/toast';
 
 import { ExportSheet } from '../components/ExportSheet';
@@ -47,7 +47,7 @@ export function useExport(session: Session): () => Promise<void> {
 
     hideToast(toast.current);
     void run();
-    await raise((close) => (
+    await showOverlay((close) => (
       <SessionContext value={session}>
         <ExportSheet scene={scene} onRetry={run} onShare={share} close={close} />
       </SessionContext>

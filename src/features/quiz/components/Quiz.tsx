@@ -31,21 +31,21 @@ interface Props {
 
 export function Quiz({ onDone, onLeave }: Props): ReactElement {
   const { system } = useRuntime();
-  const { settings, trialTheme, tryTheme, change } = useSettings((state) => state);
+  const { settings, previewedTheme, previewTheme, change } = useSettings((state) => state);
   const compact = useCompact();
   const [setup, setSetup] = useState(() => defaultSetup(settings));
   const [index, setIndex] = useState(0);
   const step = STEPS[index] ?? 'theme';
-  const theme = trialTheme ?? settings.theme;
+  const theme = previewedTheme ?? settings.theme;
 
   const stepBack = (): void => setIndex(index - 1);
   useBack(index > 0, stepBack);
-  useEffect(() => () => tryTheme(null), [tryTheme]);
+  useEffect(() => () => previewTheme(null), [previewTheme]);
   useEffect(() => system.announce(t(`quiz.${step}.title`)), [system, step]);
 
   function finish(chosen: Setup, chosenTheme: ThemeName): void {
     void change({ ...setupAsDefaults(chosen), theme: chosenTheme, quizDone: true });
-    tryTheme(null);
+    previewTheme(null);
     onDone();
   }
 
@@ -77,7 +77,7 @@ export function Quiz({ onDone, onLeave }: Props): ReactElement {
           {!compact && <Text tone="muted">{t(`quiz.${step}.detail`)}</Text>}
         </View>
         {step === 'theme' ? (
-          <ThemePicker pictured value={theme} onChange={tryTheme} />
+          <ThemePicker pictured value={theme} onChange={previewTheme} />
         ) : (
           <SetupPicker part={step} value={setup} onChange={setSetup} />
         )}

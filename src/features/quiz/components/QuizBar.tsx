@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Mark } from '@/components/Tiles';
+import { Logo } from '@/components/Logo';
 import { BackButton, TopBar } from '@/components/TopBar';
 import { COLUMN_WIDTH, RADIUS, SPACE, TOUCH } from '@/constants/metrics';
 import { themed } from '@/context/theme';
@@ -24,7 +24,7 @@ export function QuizBar({ step, total, onBack, onSkip }: Props): ReactElement {
           <BackButton onPress={onBack} />
         ) : (
           <View style={styles.mark}>
-            <Mark width={36} />
+            <Logo width={36} />
           </View>
         )}
         <Button label={t('quiz.skip')} kind="plain" onPress={onSkip} style={styles.skip} />

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/metrics';
 import { useSettings } from '@/context/runtime';
 import { t } from '@/i18n';
-import { raise } from '@/stores/overlays';
+import { showOverlay } from '@/stores/overlays';
 
 import { DEFAULT_ROWS } from '../config/defaults';
 
@@ -42,7 +42,7 @@ export function DefaultRow({ part }: { part: SetupPart }): ReactElement {
       icon={icon}
       title={title}
       aria-label={`${title}, ${value}`}
-      onPress={() => void raise((close) => <DefaultSheet part={part} close={close} />)}
+      onPress={() => void showOverlay((close) => <DefaultSheet part={part} close={close} />)}
     >
       <View style={styles.value}>
         <Text weight="medium" tone="accent">

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { filledCells } from '@/collage/edits';
 import type { Collage } from '@/collage/model';
 import { IconButton } from '@/components/IconButton';
-import { Tiles } from '@/components/Tiles';
+import { LayoutGlyph } from '@/components/LayoutGlyph';
 import { SPACE } from '@/constants/metrics';
 import { useRuntime } from '@/context/runtime';
 import { useSession } from '@/context/session';
@@ -37,7 +37,7 @@ export function CellStepper({ collage, cell }: { collage: Collage; cell: number 
         disabled={alone}
         onPress={() => step(-1)}
       />
-      <Tiles
+      <LayoutGlyph
         grid={collage}
         size={{ width: 36, height: 36 }}
         gap={Math.max(collage.rows, collage.cols) > 6 ? 1 : 2}

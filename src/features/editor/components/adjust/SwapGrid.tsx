@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { scaleRect, type Scene } from '@/collage/geometry';
 import { CollageView } from '@/components/collage/CollageView';
-import { placed } from '@/components/collage/placed';
+import { absoluteRect } from '@/components/collage/absoluteRect';
 import { previewsFrom } from '@/components/collage/sources';
-import { Fitted } from '@/components/Fitted';
+import { ScaleToFit } from '@/components/ScaleToFit';
 import { Icon } from '@/components/Icon';
 import { Press } from '@/components/Press';
 import { Text } from '@/components/Text';
@@ -30,7 +30,7 @@ export function SwapGrid({ scene, from, onChoose }: Props): ReactElement {
   const nameOf = useCellNames();
   return (
     <View style={styles.well}>
-      <Fitted size={scene.size} style={styles.room}>
+      <ScaleToFit size={scene.size} style={styles.room}>
         {(scale) => (
           <View>
             <CollageView scene={scene} scale={scale} background={canvas} sourceOf={sourceOf} />
@@ -40,7 +40,7 @@ export function SwapGrid({ scene, from, onChoose }: Props): ReactElement {
                 aria-label={nameOf(cell)}
                 onPress={() => onChoose(cell)}
                 style={[
-                  placed(scaleRect(rect, scale)),
+                  absoluteRect(scaleRect(rect, scale)),
                   styles.cell,
                   cell === from && styles.origin,
                 ]}
@@ -50,7 +50,7 @@ export function SwapGrid({ scene, from, onChoose }: Props): ReactElement {
             ))}
           </View>
         )}
-      </Fitted>
+      </ScaleToFit>
       <Text variant="caption" tone="muted" centred>
         {t('adjust.swapHelp')}
       </Text>

@@ -14,7 +14,7 @@ import { useCanvasGestures } from '../../hooks/useCanvasGestures';
 import { useCellNames } from '../../hooks/useCellNames';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { Cell } from './Cell';
-import { Lifted } from './Lifted';
+import { DraggedPhoto } from './DraggedPhoto';
 import { SettlingPicture } from './SettlingPicture';
 
 export function Canvas({ scene, scale }: { scene: Scene; scale: number }): ReactElement {
@@ -45,7 +45,7 @@ export function Canvas({ scene, scale }: { scene: Scene; scale: number }): React
           scale={scale}
           background={usePalette().canvas}
           sourceOf={sourceOf}
-          Drawer={SettlingPicture}
+          PictureComponent={SettlingPicture}
           onBroken={onBroken}
         />
         {cells.map((rect, index) => {
@@ -63,7 +63,13 @@ export function Canvas({ scene, scale }: { scene: Scene; scale: number }): React
           );
         })}
         {inAirSource && (
-          <Lifted picture={inAir} source={inAirSource} scale={scale} cells={cells} drag={drag} />
+          <DraggedPhoto
+            picture={inAir}
+            source={inAirSource}
+            scale={scale}
+            cells={cells}
+            drag={drag}
+          />
         )}
       </View>
     </GestureDetector>

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Rect } from '@/collage/model';
-import { placed } from '@/components/collage/placed';
+import { absoluteRect } from '@/components/collage/absoluteRect';
 import { Icon } from '@/components/Icon';
 import { Press } from '@/components/Press';
 import { RADIUS } from '@/constants/metrics';
@@ -13,7 +13,7 @@ import { themed } from '@/context/theme';
 import { t } from '@/i18n';
 
 import { openAdjust } from '../../flows/sheets';
-import { useHighContrast } from '../../hooks/useDivider';
+import { useHighContrast } from '../../hooks/useSeparator';
 import type { TapGuard } from '../../hooks/useTapGuard';
 
 const ACTIONS = [
@@ -40,7 +40,7 @@ export const Cell = memo(function Cell({ index, name, holds, rect, guard }: Prop
   return (
     <Press
       aria-label={name}
-      style={placed(rect)}
+      style={absoluteRect(rect)}
       onPress={() => guard.allowsTap() && session.tapCell(index)}
       accessibilityActions={holds === 'nothing' ? [] : ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {

@@ -6,14 +6,14 @@ import type { Picture } from '@/collage/geometry';
 import { CollageView } from '@/components/collage/CollageView';
 import { useSession } from '@/context/session';
 import { Failure } from '@/services/failure';
-import type { Staging } from '@/stores/editor/exporting';
+import type { CaptureRequest } from '@/stores/editor/exporting';
 
 import { useExportBackground } from '../hooks/useExportBackground';
 
 function FullSize({
-  staging: { scene, tiles, onReady, onFail },
+  captureRequest: { scene, tiles, onReady, onFail },
 }: {
-  staging: Staging;
+  captureRequest: CaptureRequest;
 }): ReactElement {
   const background = useExportBackground();
   const view = useRef<View>(null);
@@ -35,7 +35,7 @@ function FullSize({
   };
 
   return (
-    <View aria-hidden style={styles.wings}>
+    <View aria-hidden style={styles.offscreen}>
       <View
         ref={view}
 
@@ -59,14 +59,14 @@ function FullSize({
 }
 
 /** Draws the collage off screen while it is exported, one export pixel to one physical pixel. */
-export function ExportStage(): ReactElement | null {
-  const staging = useStore(useSession().exporting, (state) => state.staging);
-  return staging && <FullSize key={staging.serial} staging={staging} />;
+export function ExportCanvas(): ReactElement | null {
+  const captureRequest = useStore(useSession().exporting, (state) => state.captureRequest);
+  return captureRequest && <FullSize key={captureRequest.serial} captureRequest={captureRequest} />;
 }
 
 const styles = StyleSheet.create({
   // Moved by a transform: a large `left` would enter the layout's rounding and shift cells.
-  wings: {
+  offscreen: {
     position: 'absolute',
     left: 0,
     top: 0,

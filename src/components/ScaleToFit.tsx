@@ -11,7 +11,7 @@ interface Props extends Omit<ViewProps, 'children'> {
 }
 
 /** Centres something of a fixed shape in the room it is given, at the largest scale that fits. */
-export function Fitted({ size, children, ...rest }: Props): ReactElement {
+export function ScaleToFit({ size, children, ...rest }: Props): ReactElement {
   const [room, onLayout] = useSize();
   return (
     <View {...rest} onLayout={onLayout}>

@@ -7,7 +7,7 @@ import { usePalette } from '@/context/theme';
 import { useCompact } from '@/hooks/useCompact';
 
 import { Text } from './Text';
-import { Tiles } from './Tiles';
+import { LayoutGlyph } from './LayoutGlyph';
 
 interface Props {
   title?: string;
@@ -16,12 +16,12 @@ interface Props {
 }
 
 /** Stands where there is nothing to show, and says what to do next. */
-export function Placard({ title, text, children }: Props): ReactElement {
+export function EmptyState({ title, text, children }: Props): ReactElement {
   const { fill } = usePalette();
   const side = useCompact() ? 64 : 96;
   return (
-    <View style={[styles.placard, { paddingVertical: side / 3 }]}>
-      <Tiles
+    <View style={[styles.container, { paddingVertical: side / 3 }]}>
+      <LayoutGlyph
         grid={{ rows: 2, cols: 2 }}
         size={{ width: side, height: side }}
         gap={6}
@@ -42,6 +42,6 @@ export function Placard({ title, text, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  placard: { alignItems: 'center', gap: SPACE.md },
+  container: { alignItems: 'center', gap: SPACE.md },
   text: { maxWidth: 288 },
 });

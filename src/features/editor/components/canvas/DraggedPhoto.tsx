@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { scaleRect, wholeOf } from '@/collage/geometry';
 import type { Rect } from '@/collage/model';
 import { PictureView, type PictureProps } from '@/components/collage/PictureView';
-import { placed } from '@/components/collage/placed';
+import { absoluteRect } from '@/components/collage/absoluteRect';
 import { SHADOW } from '@/constants/metrics';
 import { OVER_PHOTO } from '@/constants/palettes';
 import { themed } from '@/context/theme';
@@ -23,7 +23,7 @@ function Target({
 }): ReactElement {
   const styles = useStyles();
   const marked = useAnimatedStyle(() => ({ opacity: drag.get().over === index ? 1 : 0 }));
-  return <Animated.View testID="drop-target" style={[placed(rect), styles.target, marked]} />;
+  return <Animated.View testID="drop-target" style={[absoluteRect(rect), styles.target, marked]} />;
 }
 
 interface Props extends Pick<PictureProps, 'picture' | 'source' | 'scale'> {
@@ -33,7 +33,7 @@ interface Props extends Pick<PictureProps, 'picture' | 'source' | 'scale'> {
 }
 
 /** A photo in the air: its own cell fades, it follows the finger, and the cell beneath is marked. */
-export function Lifted({ picture, source, scale, cells, drag }: Props): ReactElement {
+export function DraggedPhoto({ picture, source, scale, cells, drag }: Props): ReactElement {
   const styles = useStyles();
   const following = useAnimatedStyle(() => ({
     transform: [{ translateX: drag.get().dx }, { translateY: drag.get().dy }, { scale: 0.8 }],
@@ -42,14 +42,14 @@ export function Lifted({ picture, source, scale, cells, drag }: Props): ReactEle
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       {cells.map((rect, index) =>
         index === picture.cell ? (
-          <View key={index} style={[placed(rect), styles.vacated]} />
+          <View key={index} style={[absoluteRect(rect), styles.vacated]} />
         ) : (
           <Target key={index} index={index} rect={rect} drag={drag} />
         ),
       )}
       <Animated.View
         testID="lifted-photo"
-        style={[placed(scaleRect(picture.rect, scale)), styles.photo, following]}
+        style={[absoluteRect(scaleRect(picture.rect, scale)), styles.photo, following]}
       >
         <PictureView
           picture={{ ...picture, rect: wholeOf(picture.rect) }}

@@ -10,15 +10,15 @@ import type { Decoded, Encoding, Services } from './types';
 type Work<T> = (picture: Omit<Decoded, 'release'>) => Promise<T>;
 
 /** Every decode goes through here: a bounded number at once, always released, each cut verified. */
-export interface Darkroom {
+export interface DecodeQueue {
   parallel: number;
-  develop<T>(uri: string, longEdge: number | undefined, work: Work<T>): Promise<T>;
+  withImage<T>(uri: string, longEdge: number | undefined, work: Work<T>): Promise<T>;
 }
 
 export const encodingFor = ({ alpha }: Pick<Photo, 'alpha'>, quality: number): Encoding =>
   alpha ? { format: 'png' } : { format: 'jpeg', quality };
 
-export function createDarkroom({ imaging, files }: Services): Darkroom {
+export function createDecodeQueue({ imaging, files }: Services): DecodeQueue {
   const limit = pLimit(imaging.parallel);
 
   async function run<T>(uri: string, longEdge: number | undefined, work: Work<T>): Promise<T> {
@@ -42,6 +42,6 @@ export function createDarkroom({ imaging, files }: Services): Darkroom {
 
   return {
     parallel: imaging.parallel,
-    develop: (uri, longEdge, work) => limit(() => withDeadline(run(uri, longEdge, work))),
+    withImage: (uri, longEdge, work) => limit(() => withDeadline(run(uri, longEdge, work))),
   };
 }

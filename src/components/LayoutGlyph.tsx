@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** A grid of rounded tiles: the mark, the templates, and every small picture of a layout. */
-export function Tiles({
+export function LayoutGlyph({
   grid: { rows, cols },
   size,
   gap,
@@ -43,21 +43,6 @@ export function Tiles({
         </View>
       ))}
     </View>
-  );
-}
-
-const MARK = Array.from({ length: 12 }, (_, tile) => (tile === 6 ? apricot : sage));
-
-export function Mark({ width }: { width: number }): ReactElement {
-  const size = { width, height: width * 0.735 };
-  return (
-    <Tiles
-      grid={{ rows: 3, cols: 4 }}
-      size={size}
-      gap={width * 0.06}
-      radius={width * 0.06}
-      colors={MARK}
-    />
   );
 }
 

@@ -1,12 +1,12 @@
-import { isProject, type Reading } from '@/collage/record';
+import { isProject, type ParsedRecord } from '@/collage/record';
 
 import { isStale, type Pair } from './records';
-import type { Recovery, Shelf } from './types';
+import type { Recovery, DraftListing } from './types';
 
-const timeOf = ({ updatedAt }: Reading): number => (updatedAt ? Date.parse(updatedAt) : 0);
-const newestFirst = (a: Reading, b: Reading): number => timeOf(b) - timeOf(a);
+const timeOf = ({ updatedAt }: ParsedRecord): number => (updatedAt ? Date.parse(updatedAt) : 0);
+const newestFirst = (a: ParsedRecord, b: ParsedRecord): number => timeOf(b) - timeOf(a);
 
-function draftOf({ draft, recovery }: Pair): Reading[] {
+function draftOf({ draft, recovery }: Pair): ParsedRecord[] {
   if (!recovery || isProject(recovery)) return draft ? [draft] : [];
   // A lone recovery record that cannot be opened is listed as a draft, so that it can be deleted.
   if (!draft) return [recovery];
@@ -23,7 +23,7 @@ function recoveryOf(pair: Pair): Recovery[] {
   return !draft || draft.problem === 'damaged' ? [{ project: recovery, saved: null }] : [];
 }
 
-export const shelfOf = (pairs: Pair[]): Shelf => ({
+export const listingOf = (pairs: Pair[]): DraftListing => ({
   drafts: pairs.flatMap(draftOf).sort(newestFirst),
   recoveries: pairs.flatMap(recoveryOf).sort((a, b) => newestFirst(a.project, b.project)),
 });

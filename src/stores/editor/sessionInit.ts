@@ -7,7 +7,7 @@ import type { PickedPhoto } from '@/services/types';
 import type { Runtime } from '../runtime';
 
 /** What an editor starts from. */
-export interface Opening {
+export interface SessionInit {
   project: Project;
   /** What unsaved changes are measured against. Null for recovered work that was never saved. */
   saved: Content | null;
@@ -17,7 +17,7 @@ export interface Opening {
   picked?: PickedPhoto[];
 }
 
-export function openNew({ system, settings }: Runtime, setup: Setup): Opening {
+export function openNew({ system, settings }: Runtime, setup: Setup): SessionInit {
   const collage = blankCollage(setup, settings.getState().settings.spacingPx);
   const project = newProject(system.newId(), system.now(), collage);
   return { project, saved: project, uris: {} };
@@ -27,7 +27,7 @@ export async function openStored(
   { storage }: Runtime,
   project: Project,
   saved: Content | null,
-): Promise<Opening> {
+): Promise<SessionInit> {
   const located = await Promise.all(
     project.photos.map(
       async (photo) => [photo.id, await storage.locatePhoto(project.id, photo)] as const,
@@ -40,7 +40,7 @@ export async function openStored(
  * The project whose picker was open when Android closed the app, with what was picked. It is the
  * newest recovery record, since one is written just before the picker opens.
  */
-export async function openInterrupted(runtime: Runtime): Promise<Opening | null> {
+export async function openInterrupted(runtime: Runtime): Promise<SessionInit | null> {
   const picked = await runtime.picker.interrupted();
   if (picked.length === 0) return null;
   const [latest] = (await runtime.storage.list()).recoveries;

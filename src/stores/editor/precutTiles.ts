@@ -11,7 +11,7 @@ const IDLE_MS = 500;
  * Cuts the export's tiles while the editor is idle, and stands back at the next edit or import.
  * A tile that fails here is tried again, and reported, by the export. Returns how to stop it.
  */
-export function cutAhead(store: EditorStore, tiles: Tiles, longEdge: number): () => void {
+export function precutTiles(store: EditorStore, tiles: Tiles, longEdge: number): () => void {
   let cancel = ignore;
 
   function plan({ workspace, picking }: EditorState): void {
