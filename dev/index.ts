@@ -1,11 +1,10 @@
 import './frame.css';
 
-import { createNavigationContainerRef } from '@react-navigation/native';
-import { registerRootComponent } from 'expo';
-
 import { createApp } from '@/app/createApp';
 import type { Routes } from '@/app/routes';
 import { imaging as realImaging } from '@/services/device/imaging';
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { registerRootComponent } from 'expo';
 
 import { standInForBack } from './input/back';
 import { supportKeyboard } from './input/keyboard';

@@ -1,7 +1,6 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
-
 import type { Routes } from '@/app/routes';
 import type { System } from '@/services/types';
+import type { NavigationContainerRef } from '@react-navigation/native';
 
 /** The browser's Back acts as Android's does. Escape does too, but never leaves a screen. */
 export function standInForBack(navigation: NavigationContainerRef<Routes>): System['onBack'] {

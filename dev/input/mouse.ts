@@ -36,6 +36,8 @@ function dragToScroll(down: PointerEvent): void {
 
 /** Lets a mouse scroll the strip and the templates, by wheel or by dragging, as a finger does. */
 export function supportMouse(): void {
+  // A browser would start dragging the picture itself out of the page.
+  addEventListener('dragstart', (event) => event.preventDefault());
   addEventListener('pointerdown', dragToScroll, { capture: true });
   addEventListener(
     'wheel',

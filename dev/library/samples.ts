@@ -1,10 +1,10 @@
 import type { PickedPhoto } from '@/services/types';
 
-import { cache } from '../standIns/blobs';
 import { createBrush, type Brush } from './brush';
 import { LANDSCAPES } from './landscapes';
 import { PLACES } from './places';
 import { STILL_LIFES } from './stillLifes';
+import { cache } from '../standIns/blobs';
 
 /** A picture drawn in code, on a sheet 100 units wide. */
 export interface Sample {

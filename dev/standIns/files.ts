@@ -1,6 +1,5 @@
-import { createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval';
-
 import type { Files } from '@/services/types';
+import { createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval';
 
 import { blobAt, cache, evict, evictAll } from './blobs';
 

@@ -1,6 +1,5 @@
-import { wrap, type Remote } from 'comlink';
-
 import type { Imaging } from '@/services/types';
+import { wrap, type Remote } from 'comlink';
 
 import { blobAt, cache } from './blobs';
 import type { Bench } from './imagingWorker';

@@ -1,9 +1,9 @@
 import equal from 'fast-deep-equal';
 
 import { CENTRED, rounded } from './framing';
-import { layOut } from './geometry';
-import { cellCount } from './grid';
+import { countCells } from './layout';
 import type {
+  Aspect,
   Collage,
   Content,
   Fit,
@@ -11,16 +11,34 @@ import type {
   Layout,
   Photo,
   Placement,
+  Preset,
   Rect,
-  Setup,
+  Style,
 } from './model';
+import { mirrored, rotated, UPRIGHT } from './orientation';
+import { layOut } from './scene';
+import { DEFAULT_STYLE } from './style';
 
 /** One undo step. It is handed the collage and the strip, and returns the changed collage. */
 export type Edit = (content: Content) => Collage;
 
-export function blankCollage({ rows, cols, aspect, fit }: Setup, spacingPx: number): Collage {
-  return { rows, cols, aspect, fit, spacingPx, cells: Array<null>(rows * cols).fill(null) };
-}
+export const blankCollage = (
+  { layout, aspect, fit, style }: Preset,
+  spacingPx: number,
+): Collage => ({
+  layout,
+  aspect,
+  fit,
+  style: { ...DEFAULT_STYLE, spacingPx, ...style },
+  cells: Array<null>(countCells(layout)).fill(null),
+});
+
+export const newPlacement = (photoId: string): Placement => ({
+  photoId,
+  framing: CENTRED,
+  ...UPRIGHT,
+  showWhole: false,
+});
 
 export const filledCells = ({ cells }: Collage): number[] =>
   cells.flatMap((placement, index) => (placement ? [index] : []));
@@ -46,7 +64,7 @@ export const place =
   (cell: number, photoId: string): Edit =>
   ({ collage, photos }) =>
     collage.cells[cell]?.photoId !== photoId && photos.some(({ id }) => id === photoId)
-      ? withCell(collage, cell, { photoId, framing: CENTRED })
+      ? withCell(collage, cell, newPlacement(photoId))
       : collage;
 
 export const clear =
@@ -66,31 +84,53 @@ export const changeFit =
   (fit: Fit): Edit =>
   ({ collage }) => ({ ...collage, fit });
 
-/** Keeps cells by row-major index and drops those past the end. */
+export const changeAspect =
+  (aspect: Aspect): Edit =>
+  ({ collage }) => ({ ...collage, aspect });
+
+export const changeStyle =
+  (changes: Partial<Style>): Edit =>
+  ({ collage }) => ({ ...collage, style: { ...collage.style, ...changes } });
+
+/** Fills the layout's cells in order, from the collage's own unless given others, and drops the rest. */
 export const changeLayout =
-  ({ rows, cols, aspect, spacingPx }: Layout): Edit =>
+  (layout: Layout, from?: Collage['cells']): Edit =>
   ({ collage }) => {
-    const length = cellCount({ rows, cols });
-    const cells = Array.from({ length }, (_, index) => collage.cells[index] ?? null);
-    return { ...collage, rows, cols, aspect, spacingPx, cells };
+    const kept = from ?? collage.cells;
+    const cells = Array.from({ length: countCells(layout) }, (_, index) => kept[index] ?? null);
+    return { ...collage, layout, cells };
   };
 
 export const autoPlace: Edit = (content) => {
-  const waiting = unplacedPhotos(content).map(({ id }) => ({ photoId: id, framing: CENTRED }));
+  const waiting = unplacedPhotos(content).map(({ id }) => newPlacement(id));
   const cells = content.collage.cells.map((placement) => placement ?? waiting.shift() ?? null);
   return { ...content.collage, cells };
 };
+
+const changePlacement =
+  (cell: number, change: (placement: Placement) => Placement): Edit =>
+  ({ collage }) => {
+    const placement = collage.cells[cell];
+    if (!placement) return collage;
+    const next = change(placement);
+    return withCell(collage, cell, { ...next, framing: rounded(next.framing) });
+  };
+
+export const rotate = (cell: number): Edit => changePlacement(cell, rotated);
+
+export const flip = (cell: number): Edit => changePlacement(cell, mirrored);
+
+export const toggleShowWhole = (cell: number): Edit =>
+  changePlacement(cell, (placement) => ({ ...placement, showWhole: !placement.showWhole }));
 
 const FINEST_LONG_EDGE = 4096;
 
 /** A framing that shows the same part of the photo as before is no change. */
 export const reframe =
   (cell: number, framing: Framing): Edit =>
-  ({ collage, photos }) => {
-    const placement = collage.cells[cell];
-    if (!placement) return collage;
-    const next = withCell(collage, cell, { ...placement, framing: rounded(framing) });
-    const regions = (of: Collage): Rect[] =>
-      layOut({ collage: of, photos }, FINEST_LONG_EDGE).pictures.map(({ region }) => region);
-    return equal(regions(next), regions(collage)) ? collage : next;
+  (content) => {
+    const next = changePlacement(cell, (placement) => ({ ...placement, framing }))(content);
+    const regions = (collage: Collage): Rect[] =>
+      layOut({ ...content, collage }, FINEST_LONG_EDGE).pictures.map(({ region }) => region);
+    return equal(regions(next), regions(content.collage)) ? content.collage : next;
   };

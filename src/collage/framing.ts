@@ -1,14 +1,10 @@
 import type { Framing, Rect, Size } from './model';
+import { clamp } from './rect';
 
-// These are worklets so that the Adjust sheet's gestures and the export run the same arithmetic.
+// These are worklets so that gestures and the export run the same arithmetic.
 
 export const MAX_ZOOM = 4;
 export const CENTRED: Framing = { x: 0.5, y: 0.5, zoom: 1 };
-
-export function clamp(value: number, low: number, high: number): number {
-  'worklet';
-  return Math.min(Math.max(value, low), high);
-}
 
 /** The part of a photo that Crop shows in a cell, in fractions of the photo. */
 export function cropWindow(photo: Size, cell: Size, framing: Framing): Rect {

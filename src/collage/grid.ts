@@ -1,4 +1,6 @@
-import { MAX_CELLS, type Grid, type Shape } from './model';
+import equal from 'fast-deep-equal';
+
+import { MAX_CELLS, type Grid, type Layout, type Split } from './model';
 
 export const GRID_PRESETS: readonly Grid[] = [
   { rows: 2, cols: 2 },
@@ -12,13 +14,36 @@ export const GRID_PRESETS: readonly Grid[] = [
   { rows: 3, cols: 4 },
 ];
 
-export const cellCount = ({ rows, cols }: Grid): number => rows * cols;
+export const isValidGrid = ({ rows, cols }: Grid): boolean =>
+  rows >= 1 && cols >= 1 && rows * cols <= MAX_CELLS;
 
-export const isValidGrid = (grid: Grid): boolean =>
-  grid.rows >= 1 && grid.cols >= 1 && cellCount(grid) <= MAX_CELLS;
-
-export const sameGrid = (a: Grid, b: Grid): boolean => a.rows === b.rows && a.cols === b.cols;
+export const sameGrid = (a: Grid, b: Grid | null): boolean =>
+  a.rows === b?.rows && a.cols === b.cols;
 
 export const gridLabel = ({ rows, cols }: Grid): string => `${rows}×${cols}`;
 
-export const shapeLabel = (shape: Shape): string => `${gridLabel(shape)} · ${shape.aspect}`;
+const repeat = (direction: Split['direction'], count: number, part: Layout): Layout =>
+  count === 1
+    ? part
+    : { direction, weights: Array<number>(count).fill(1), parts: Array<Layout>(count).fill(part) };
+
+export const gridLayout = ({ rows, cols }: Grid): Layout =>
+  repeat('column', rows, repeat('row', cols, 'cell'));
+
+const partsAlong = (direction: Split['direction'], layout: Layout): readonly Layout[] =>
+  layout !== 'cell' && layout.direction === direction ? layout.parts : [layout];
+
+/** The rows and columns of a layout whose cells line up in both, equal or not. */
+export function gridOf(layout: Layout): Grid | null {
+  const rows = partsAlong('column', layout);
+  const [first = 'cell'] = rows;
+  const cells = partsAlong('row', first);
+  const aligned = cells.every((cell) => cell === 'cell') && rows.every((row) => equal(row, first));
+  return aligned ? { rows: rows.length, cols: cells.length } : null;
+}
+
+const isEven = (layout: Layout): boolean =>
+  layout === 'cell' || (new Set(layout.weights).size === 1 && layout.parts.every(isEven));
+
+export const equalGridOf = (layout: Layout): Grid | null =>
+  isEven(layout) ? gridOf(layout) : null;

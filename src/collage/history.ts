@@ -7,14 +7,19 @@ export interface History<T> {
   past: readonly T[];
   present: T;
   future: readonly T[];
+  /** The key that the latest step was recorded under, until anything else happens. */
+  mergeKey?: string;
 }
 
 export const startHistory = <T>(present: T): History<T> => ({ past: [], present, future: [] });
 
-export function record<T>(history: History<T>, next: T): History<T> {
+/** Steps that follow one another under the same `mergeKey` become one. */
+export function record<T>(history: History<T>, next: T, mergeKey?: string): History<T> {
   if (equal(next, history.present)) return history;
+  if (mergeKey && mergeKey === history.mergeKey)
+    return record({ ...stepBack(history), future: [] }, next, mergeKey);
   const past = [...history.past, history.present].slice(-MAX_UNDO_STEPS);
-  return { past, present: next, future: [] };
+  return { past, present: next, future: [], mergeKey };
 }
 
 export function stepBack<T>(history: History<T>): History<T> {

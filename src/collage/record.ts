@@ -1,62 +1,13 @@
 import equal from 'fast-deep-equal';
 import { z } from 'zod';
 
-import { CENTRED, MAX_ZOOM } from './framing';
-import { cellCount, isValidGrid } from './grid';
-import { MAX_IN_STRIP, type Project } from './model';
-import { parseObject, setupFields, spacingField } from './schema';
-
-const FORMAT_VERSION = 1;
-
-// Ids and file names become paths, so they are held to plain characters.
-const id = z.string().regex(/^[\w-]+$/);
-const fraction = z.number().min(0).max(1);
-const distinct = (values: unknown[]): boolean => new Set(values).size === values.length;
-
-const recordSchema = z
-  .object({
-    version: z.literal(FORMAT_VERSION),
-    id,
-    name: z.string().trim().min(1).nullable(),
-    revision: z.int().min(0),
-    ...setupFields,
-    spacingPx: spacingField,
-    createdAt: z.iso.datetime(),
-    updatedAt: z.iso.datetime(),
-    photos: z
-      .array(
-        z.object({
-          id,
-          sourceUri: z.string(),
-          copyName: z.string().regex(/^[\w-]+\.\w+$/),
-          width: z.int().min(1),
-          height: z.int().min(1),
-          alpha: z.boolean(),
-        }),
-      )
-      .max(MAX_IN_STRIP),
-    assignments: z.array(
-      z.object({
-        cellIndex: z.int().min(0),
-        photoId: id,
-        framing: z
-          .object({ x: fraction, y: fraction, zoom: z.number().min(1).max(MAX_ZOOM) })
-          .optional(),
-      }),
-    ),
-  })
-  .refine(
-    ({ photos, assignments, ...grid }) =>
-      isValidGrid(grid) &&
-      distinct(photos.map((photo) => photo.id)) &&
-      distinct(assignments.map(({ cellIndex }) => cellIndex)) &&
-      assignments.every(
-        ({ cellIndex, photoId }) =>
-          cellIndex < cellCount(grid) && photos.some((photo) => photo.id === photoId),
-      ),
-  );
-
-type StoredRecord = z.infer<typeof recordSchema>;
+import { newPlacement } from './edits';
+import { FORMAT_VERSION, recordSchema, type StoredRecord } from './format/current';
+import { migrate } from './format/migrations';
+import { CENTRED } from './framing';
+import { countCells } from './layout';
+import type { Placement, Project } from './model';
+import { parseObject } from './schema';
 
 /** What can still be shown of a record that cannot be opened. */
 const remainsSchema = z.object({
@@ -85,16 +36,24 @@ export const unopenable = (projectId: string, problem: Unopenable['problem']): U
 });
 
 export function encodeRecord({ collage, photos, ...about }: Project): string {
-  const { cells, ...setup } = collage;
-  const assignments = cells.flatMap((placement, cellIndex) => {
-    if (!placement) return [];
-    const { photoId, framing } = placement;
-    return { cellIndex, photoId, framing: equal(framing, CENTRED) ? undefined : framing };
-  });
+  const { cells, ...design } = collage;
+  // What is at its default is left out, since Android's store holds only 6 MB.
+  const assignments = cells.flatMap((placement, cellIndex) =>
+    placement
+      ? {
+          cellIndex,
+          photoId: placement.photoId,
+          framing: equal(placement.framing, CENTRED) ? undefined : placement.framing,
+          quarterTurns: placement.quarterTurns || undefined,
+          flipped: placement.flipped || undefined,
+          showWhole: placement.showWhole || undefined,
+        }
+      : [],
+  );
   const stored: StoredRecord = {
     version: FORMAT_VERSION,
     ...about,
-    ...setup,
+    ...design,
     photos: [...photos],
     assignments,
   };
@@ -102,17 +61,16 @@ export function encodeRecord({ collage, photos, ...about }: Project): string {
 }
 
 function toProject(stored: StoredRecord): Project {
-  const { version, rows, cols, aspect, fit, spacingPx, assignments, ...about } = stored;
-  const cells = Array.from({ length: cellCount(stored) }, (_, index) => {
-    const found = assignments.find(({ cellIndex }) => cellIndex === index);
-    return found ? { photoId: found.photoId, framing: found.framing ?? CENTRED } : null;
-  });
-  return { ...about, collage: { rows, cols, aspect, fit, spacingPx, cells } };
+  const { version, layout, aspect, fit, style, assignments, ...about } = stored;
+  const cells = Array<Placement | null>(countCells(layout)).fill(null);
+  for (const { cellIndex, ...placement } of assignments)
+    cells[cellIndex] = { ...newPlacement(placement.photoId), ...placement };
+  return { ...about, collage: { layout, aspect, fit, style, cells } };
 }
 
 export function decodeRecord(projectId: string, text: string): ParsedRecord {
   const data = parseObject(text);
-  const stored = recordSchema.safeParse(data).data;
+  const stored = recordSchema.safeParse(migrate(data)).data;
   if (stored?.id === projectId) return toProject(stored);
   const { version, ...remains } = remainsSchema.parse(data);
   return { problem: version > FORMAT_VERSION ? 'newer' : 'damaged', id: projectId, ...remains };

@@ -1,5 +1,6 @@
-import { scalePixels, scaleRect, snapInside, type Picture } from './geometry';
 import type { Photo, Rect, Size } from './model';
+import { scalePixels, scaleRect, snapInside } from './rect';
+import { type Picture } from './scene';
 
 /** The three files of a photo. Only the preview and the thumbnail are ever drawn. */
 export interface Renditions {

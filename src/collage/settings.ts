@@ -1,22 +1,24 @@
 import { z } from 'zod';
 
-import { isValidGrid } from './grid';
-import type { Setup } from './model';
-import { setupFields, spacingField } from './schema';
+import { gridLayout, isValidGrid } from './grid';
+import { BASIC_ASPECTS, FITS, type BasicAspect, type Preset, type Setup } from './model';
+import { gridFields } from './schema';
+import { BACKGROUND_COLORS, DEFAULT_STYLE } from './style';
 
 export const THEMES = ['light', 'dark', 'amoled'] as const;
 export const LONG_EDGES = [2048, 3000, 4096] as const;
+export const MAX_DEFAULT_SPACING = 24;
 
 /** Each field falls back to its default on its own. */
 const settingsSchema = z.object({
   theme: z.enum(THEMES).catch('light'),
   highContrast: z.boolean().catch(false),
-  defaultRows: setupFields.rows.catch(3),
-  defaultCols: setupFields.cols.catch(3),
-  defaultAspect: setupFields.aspect.catch('1:1'),
-  defaultFit: setupFields.fit.catch('crop'),
+  defaultRows: gridFields.rows.catch(3),
+  defaultCols: gridFields.cols.catch(3),
+  defaultAspect: z.enum(BASIC_ASPECTS).catch('1:1'),
+  defaultFit: z.enum(FITS).catch('crop'),
   exportLongEdge: z.literal(LONG_EDGES).catch(3000),
-  spacingPx: spacingField.catch(12),
+  spacingPx: z.int().min(0).max(MAX_DEFAULT_SPACING).catch(DEFAULT_STYLE.spacingPx),
   quizDone: z.boolean().catch(false),
 });
 
@@ -25,18 +27,29 @@ export type ThemeName = Settings['theme'];
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
-export const defaultSetup = (settings: Settings): Setup => ({
+export const defaultSetup = (settings: Settings): Setup<BasicAspect> => ({
   rows: settings.defaultRows,
   cols: settings.defaultCols,
   aspect: settings.defaultAspect,
   fit: settings.defaultFit,
 });
 
-export const setupAsDefaults = ({ rows, cols, aspect, fit }: Setup): Partial<Settings> => ({
+export const setupAsDefaults = ({
+  rows,
+  cols,
+  aspect,
+  fit,
+}: Setup<BasicAspect>): Partial<Settings> => ({
   defaultRows: rows,
   defaultCols: cols,
   defaultAspect: aspect,
   defaultFit: fit,
+});
+
+export const setupAsPreset = ({ aspect, fit, ...grid }: Setup): Preset => ({
+  layout: gridLayout(grid),
+  aspect,
+  fit,
 });
 
 export function readSettings(stored: Record<string, unknown>): Settings {
@@ -45,5 +58,6 @@ export function readSettings(stored: Record<string, unknown>): Settings {
   return isValidGrid(defaultSetup(settings)) ? settings : { ...settings, defaultRows, defaultCols };
 }
 
+/** What the Auto background is in an export. */
 export const exportBackground = (theme: ThemeName): string =>
-  theme === 'amoled' ? '#000000' : '#FFFFFF';
+  BACKGROUND_COLORS[theme === 'amoled' ? 'black' : 'white'];

@@ -1,24 +1,36 @@
 import { z } from 'zod';
 
-import { isValidGrid } from './grid';
-import type { Setup } from './model';
-import { setupFields } from './schema';
+import { gridLayout, isValidGrid } from './grid';
+import { ASPECTS, FITS, type Preset } from './model';
+import { gridFields, layoutSchema, styleSchema } from './schema';
 import bundled from './templates.json';
 
-const setupSchema = z.object(setupFields).refine(isValidGrid);
+const look = {
+  aspect: z.enum(ASPECTS),
+  fit: z.enum(FITS),
+  style: styleSchema.partial().optional(),
+};
+
+/** A template gives either `rows` and `cols`, or a `layout`. */
+const presetSchema = z.object({ ...look, layout: layoutSchema }).or(
+  z
+    .object({ ...look, ...gridFields })
+    .refine(isValidGrid)
+    .transform(({ rows, cols, ...rest }) => ({ ...rest, layout: gridLayout({ rows, cols }) })),
+);
 
 export interface Template {
   id: string;
   title: string;
-  /** Null when the template breaks the grid rules, and so cannot be opened. */
-  setup: Setup | null;
+  /** Null when the template breaks the layout rules, and so cannot be opened. */
+  preset: Preset | null;
 }
 
 export const loadTemplates = (entries: readonly { id: string; title: string }[]): Template[] =>
   entries.map(({ id, title, ...rest }) => ({
     id,
     title,
-    setup: setupSchema.safeParse(rest).data ?? null,
+    preset: presetSchema.safeParse(rest).data ?? null,
   }));
 
 export const TEMPLATES: readonly Template[] = loadTemplates(bundled);

@@ -47,10 +47,10 @@ export const importLimit = (workspace: Workspace): number =>
 const withHistory = (workspace: Workspace, history: History<Snapshot>): Workspace =>
   history === workspace.history ? workspace : { ...workspace, history };
 
-export function applyEdit(workspace: Workspace, edit: Edit): Workspace {
+export function applyEdit(workspace: Workspace, edit: Edit, mergeKey?: string): Workspace {
   const { history } = workspace;
   const collage = edit(contentOf(workspace));
-  return withHistory(workspace, record(history, { ...history.present, collage }));
+  return withHistory(workspace, record(history, { ...history.present, collage }, mergeKey));
 }
 
 export function removePhoto(workspace: Workspace, id: string): Workspace {

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { gridLayout } from '@/collage/grid';
 import { SPACE } from '@/constants/metrics';
 import { ART } from '@/constants/palettes';
 import { usePalette } from '@/context/theme';
 import { useCompact } from '@/hooks/useCompact';
 
-import { Text } from './Text';
 import { LayoutGlyph } from './LayoutGlyph';
+import { Text } from './Text';
 
 interface Props {
   title?: string;
@@ -22,7 +23,7 @@ export function EmptyState({ title, text, children }: Props): ReactElement {
   return (
     <View style={[styles.container, { paddingVertical: side / 3 }]}>
       <LayoutGlyph
-        grid={{ rows: 2, cols: 2 }}
+        layout={gridLayout({ rows: 2, cols: 2 })}
         size={{ width: side, height: side }}
         gap={6}
         radius={side / 8}

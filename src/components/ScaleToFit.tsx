@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { scaleToFit } from '@/collage/geometry';
 import type { Size } from '@/collage/model';
+import { scaleToFit } from '@/collage/rect';
 import { useSize } from '@/hooks/useSize';
 
 interface Props extends Omit<ViewProps, 'children'> {

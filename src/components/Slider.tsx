@@ -2,7 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { clamp } from '@/collage/framing';
+import { clamp } from '@/collage/rect';
 import { TOUCH } from '@/constants/metrics';
 import { usePalette } from '@/context/theme';
 

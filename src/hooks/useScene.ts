@@ -1,20 +1,18 @@
 import { useMemo } from 'react';
 
-import { changeLayout } from '@/collage/edits';
-import { layOut, type Scene } from '@/collage/geometry';
+import { layOut, type Scene } from '@/collage/scene';
 import { contentOf } from '@/collage/workspace';
 import { useEditor, useSession } from '@/context/session';
+import { usePalette } from '@/context/theme';
 
-/** The open collage as it is to be drawn, in the layout being tried on if there is one. */
+/** The open collage as the canvas shows it, or its preview if there is one. */
 export function useScene(): Scene {
   const { longEdge } = useSession();
   const workspace = useEditor((state) => state.workspace);
-  const trial = useEditor((state) => state.trialLayout);
+  const preview = useEditor((state) => state.preview);
+  const { canvas } = usePalette();
   return useMemo(() => {
-    const content = contentOf(workspace);
-    return layOut(
-      trial ? { ...content, collage: changeLayout(trial)(content) } : content,
-      longEdge,
-    );
-  }, [workspace, trial, longEdge]);
+    const { collage, photos } = contentOf(workspace);
+    return layOut({ collage: preview ?? collage, photos }, longEdge, canvas);
+  }, [workspace, preview, longEdge, canvas]);
 }

@@ -1,13 +1,14 @@
 import pLimit from 'p-limit';
 import type { View } from 'react-native';
 
-import { wholeOf, type Scene } from '@/collage/geometry';
 import type { Size } from '@/collage/model';
 import { exportName } from '@/collage/names';
+import { wholeOf } from '@/collage/rect';
 import { pixelsOf } from '@/collage/renditions';
+import { type Scene } from '@/collage/scene';
 
-import type { DecodeQueue } from './decodeQueue';
 import { withDeadline } from './deadline';
+import type { DecodeQueue } from './decodeQueue';
 import { diagnose, ensureRoom, ensureWhole } from './disk';
 import { Failure, ignore } from './failure';
 import type { Tiles } from './tiles';
@@ -17,8 +18,10 @@ const QUALITY = 0.92;
 /** Tiles, the capture, the result and the gallery's copy of it, at their worst. */
 const BYTES_PER_PIXEL = 4;
 
-/** How far the bar has come after each step. From `saving` on there is no cancelling. */
-export const PROGRESS = { started: 0.05, tiled: 0.55, captured: 0.8, saving: 0.95 } as const;
+export type ExportPhase = 'cutting' | 'capturing' | 'encoding' | 'saving';
+
+/** How far the bar has come when each phase begins. */
+const PROGRESS_AT = { cutting: 0.05, capturing: 0.55, encoding: 0.8, saving: 0.95 };
 
 interface ExportJob {
   scene: Scene;
@@ -26,7 +29,7 @@ interface ExportJob {
   signal: AbortSignal;
   /** Lays the tiles out off screen, and resolves with that view once all of them show. */
   present(tiles: Map<number, string>): Promise<View>;
-  onProgress(fraction: number): void;
+  onProgress(phase: ExportPhase, fraction: number): void;
 }
 
 export interface Exported {
@@ -63,23 +66,26 @@ export function createExporter(
   }
 
   const run: Exporter = async ({ scene, tiles, signal, present, onProgress }) => {
+    const begin = (phase: ExportPhase): void => onProgress(phase, PROGRESS_AT[phase]);
+    begin('cutting');
     if (!(await gallery.requestAccess())) throw new Failure('galleryDenied');
     await ensureRoom(files, pixelsOf(scene.size) * BYTES_PER_PIXEL);
 
-    const perTile = (PROGRESS.tiled - PROGRESS.started) / scene.pictures.length;
+    const perTile = (PROGRESS_AT.capturing - PROGRESS_AT.cutting) / scene.pictures.length;
     const cut = await tiles.cut(scene.pictures, signal, (done) =>
-      onProgress(PROGRESS.started + done * perTile),
+      onProgress('cutting', PROGRESS_AT.cutting + done * perTile),
     );
     if (signal.aborted) return null;
+    begin('capturing');
     const view = await withDeadline(present(cut));
     if (signal.aborted) return null;
-    const picture = await captureAndEncode(view, scene.size, () => onProgress(PROGRESS.captured));
+    const picture = await captureAndEncode(view, scene.size, () => begin('encoding'));
     if (signal.aborted) {
       await files.discard(picture).catch(ignore);
       return null;
     }
 
-    onProgress(PROGRESS.saving);
+    begin('saving');
     const name = exportName(system.now(), usedNames);
     usedNames.add(name);
     const uri = await files.label(picture, name);

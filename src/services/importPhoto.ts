@@ -1,5 +1,5 @@
-import { wholeOf } from '@/collage/geometry';
 import type { Photo, Size } from '@/collage/model';
+import { wholeOf } from '@/collage/rect';
 import {
   importDecodeEdge,
   MAX_PHOTO_BYTES,

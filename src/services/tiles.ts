@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 
-import type { Picture } from '@/collage/geometry';
 import { pixelsOf, tileDecodeEdge, tileRegion } from '@/collage/renditions';
+import { uprightPicture, type Picture } from '@/collage/scene';
 
 import { encodingFor, type DecodeQueue } from './decodeQueue';
 import { diagnose } from './disk';
@@ -67,7 +67,7 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
       try {
         await limit.map(pictures, async (picture) => {
           if (signal.aborted) return;
-          tiles.set(picture.cell, await tileFor(picture));
+          tiles.set(picture.cell, await tileFor(uprightPicture(picture)));
           onProgress?.(tiles.size);
         });
       } finally {

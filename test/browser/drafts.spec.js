@@ -104,7 +104,15 @@ test('a damaged draft says so and can be deleted, while the others open', async 
   await writeDraft(
     page,
     'big',
-    JSON.stringify({ ...record, id: 'big', name: 'Big', rows: 4, cols: 4 }),
+    JSON.stringify({
+      ...record,
+      id: 'big',
+      name: 'Big',
+      version: 1,
+      rows: 4,
+      cols: 4,
+      spacingPx: 12,
+    }),
   );
   await page.reload();
   await app.tap('Big, Damaged');

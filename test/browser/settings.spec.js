@@ -36,13 +36,13 @@ test('each setting survives a restart, and the defaults seed only new collages',
   const records = await storedRecords(page, 'draft');
   expect(
     records
-      .map(({ name, rows, cols, aspect, fit, spacingPx }) => [
+      .map(({ name, layout, aspect, fit, style }) => [
         name,
-        rows,
-        cols,
+        layout.parts.length,
+        layout.parts[0].parts.length,
         aspect,
         fit,
-        spacingPx,
+        style.spacingPx,
       ])
       .sort(),
   ).toEqual([

@@ -1,10 +1,11 @@
-import { openNew, openStored } from '@/stores/editor/sessionInit';
+import { gridLayout } from '@/collage/grid';
 import { createSession } from '@/stores/editor/session';
+import { openNew, openStored } from '@/stores/editor/sessionInit';
 import { createRuntime } from '@/stores/runtime';
 
 import { cacheFile, createDisk, JPEG, mount, PNG } from './disk';
 
-const SETUP = { rows: 2, cols: 2, aspect: '1:1', fit: 'crop' };
+const PRESET = { layout: gridLayout({ rows: 2, cols: 2 }), aspect: '1:1', fit: 'crop' };
 
 /** The app's real logic over fake services. Making another on the same disk is a restart. */
 export function createWorld(disk = createDisk(), mounted = mount(disk)) {
@@ -53,7 +54,7 @@ export function createWorld(disk = createDisk(), mounted = mount(disk)) {
       size: file.size ?? null,
     }));
 
-  function edit(init = openNew(runtime, SETUP)) {
+  function edit(init = openNew(runtime, PRESET)) {
     const session = createSession(runtime, init);
     return { ...session, close: session.open(), state: session.store.getState };
   }

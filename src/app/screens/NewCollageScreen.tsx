@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { defaultSetup } from '@/collage/settings';
+import { BASIC_ASPECTS } from '@/collage/model';
+import { defaultSetup, setupAsPreset } from '@/collage/settings';
 import { Button } from '@/components/Button';
 import { Page } from '@/components/Page';
 import { AspectPicker } from '@/components/pickers/AspectPicker';
@@ -19,17 +20,18 @@ import type { ScreenProps } from '../routes';
 export function NewCollageScreen({ navigation }: ScreenProps<'NewCollage'>): ReactElement {
   const runtime = useRuntime();
   const [setup, setSetup] = useState(() => defaultSetup(runtime.settings.getState().settings));
-  const create = (): void => navigation.replace('Editor', openNew(runtime, setup));
+  const create = (): void => navigation.replace('Editor', openNew(runtime, setupAsPreset(setup)));
   return (
     <>
       <TitleBar title={t('setup.title')} onBack={navigation.goBack} />
-      <ShapePreview shape={setup} style={styles.preview} />
+      <ShapePreview setup={setup} style={styles.preview} />
       <Page footer={<Button label={t('setup.create')} onPress={create} />}>
         <Section title={t('setup.grid')}>
           <GridPicker value={setup} onChange={(grid) => setSetup({ ...setup, ...grid })} />
         </Section>
         <Section title={t('setup.aspect')}>
           <AspectPicker
+            options={BASIC_ASPECTS}
             value={setup.aspect}
             onChange={(aspect) => setSetup({ ...setup, aspect })}
           />

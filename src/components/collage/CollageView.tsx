@@ -1,30 +1,27 @@
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Picture, Scene } from '@/collage/geometry';
+import type { Picture, Scene } from '@/collage/scene';
 
 import { PictureView, type PictureProps, type PictureSource } from './PictureView';
 
-interface Props extends Pick<PictureProps, 'scale' | 'onShown' | 'onBroken'> {
+interface Props extends Pick<PictureProps, 'onShown' | 'onBroken'> {
+  /** In points. */
   scene: Scene;
-  background: string;
   sourceOf(picture: Picture): PictureSource | null;
   PictureComponent?: ComponentType<PictureProps>;
 }
 
 /** The one view of a collage, on screen and in the export: a background, the pictures, nothing else. */
 export function CollageView({
-  scene,
-  scale,
-  background,
+  scene: { size, background, radius, pictures },
   sourceOf,
   PictureComponent = PictureView,
   ...events
 }: Props): ReactElement {
-  const { width, height } = scene.size;
   return (
-    <View style={{ width: width * scale, height: height * scale, backgroundColor: background }}>
-      {scene.pictures.map((picture) => {
+    <View style={[size, { backgroundColor: background }]}>
+      {pictures.map((picture) => {
         const source = sourceOf(picture);
         return (
           source && (
@@ -32,7 +29,7 @@ export function CollageView({
               key={picture.cell}
               picture={picture}
               source={source}
-              scale={scale}
+              radius={radius}
               {...events}
             />
           )

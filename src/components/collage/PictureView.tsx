@@ -3,9 +3,12 @@ import equal from 'fast-deep-equal';
 import { Fragment, memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { scaleRect, wholeOf, type Picture } from '@/collage/geometry';
+import { turnedSize } from '@/collage/orientation';
+import { wholeOf } from '@/collage/rect';
+import { radiusIn, type Picture } from '@/collage/scene';
 
 import { absoluteRect } from './absoluteRect';
+import { imageSize, photoBounds, photoTransform } from './photoTransform';
 
 export interface PictureSource {
   uri: string;
@@ -15,51 +18,69 @@ export interface PictureSource {
   cut?: boolean;
 }
 
-export interface PictureProps {
-  picture: Picture;
+interface ImageProps {
   source: PictureSource;
-  scale: number;
-  /** Wraps the photo inside its clip, to move it. */
-  Motion?: ComponentType<{ children: ReactNode }>;
-  onShown?(picture: Picture): void;
-  onBroken?(picture: Picture): void;
+  onShown?(cell: number): void;
+  onBroken?(cell: number): void;
 }
 
+export interface PictureProps extends ImageProps {
+  /** In points. */
+  picture: Picture;
+  radius: number;
+  /** Wraps the photo inside its clip, to move it. */
+  Motion?: ComponentType<{ children: ReactNode }>;
+}
+
+/** Apart from the geometry, because iOS loads an image again whenever any of its props changes. */
+const CellImage = memo(function CellImage({
+  cell,
+  source,
+  onShown,
+  onBroken,
+}: ImageProps & { cell: number }): ReactElement {
+  return (
+    <Image
+      source={{ uri: source.uri }}
+      placeholder={source.placeholder ? { uri: source.placeholder } : undefined}
+      // The view has the file's shape, so both fits draw the same. Android downsamples only `cover`.
+      contentFit={source.cut ? 'fill' : 'cover'}
+      placeholderContentFit="cover"
+      cachePolicy={source.cut ? 'none' : 'memory'}
+      loading="eager"
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+      onDisplay={() => onShown?.(cell)}
+      onError={() => onBroken?.(cell)}
+    />
+  );
+}, equal);
+
 /**
- * Draws a region of a photo over a rectangle, by stretching the photo behind a clip. No fit mode
- * is left to the image library, so every platform shows what the geometry says.
+ * Draws a region of a photo over a rectangle, by transforming the photo behind a clip. No fit mode
+ * is left to the image library, so every platform shows what the scene says.
  */
 export const PictureView = memo(function PictureView({
   picture,
-  source,
-  scale,
+  radius,
   Motion = Fragment,
-  onShown,
-  onBroken,
+  ...image
 }: PictureProps): ReactElement {
-  const { photo, region } = picture;
-  const rect = scaleRect(picture.rect, scale);
-  const behind = { ...wholeOf(photo), x: -region.x, y: -region.y };
-  const drawn = source.cut
-    ? wholeOf(rect)
-    : scaleRect(behind, rect.width / region.width, rect.height / region.height);
+  const { rect, cell } = picture;
+  const [size, bounds] = image.source.cut
+    ? [turnedSize(rect, picture), wholeOf(rect)]
+    : [imageSize(picture), photoBounds(picture)];
   return (
-    <View style={[absoluteRect(rect), styles.clip]}>
+    <View style={[absoluteRect(rect), styles.clip, { borderRadius: radiusIn(rect, radius) }]}>
       <Motion>
-        <Image
-          source={{ uri: source.uri }}
-          placeholder={source.placeholder ? { uri: source.placeholder } : undefined}
-          contentFit="fill"
-          placeholderContentFit="fill"
-          cachePolicy={source.cut ? 'none' : 'memory'}
-
-          loading="eager"
-          draggable={false}
-          accessibilityLabel=""
-          style={absoluteRect(drawn)}
-          onDisplay={() => onShown?.(picture)}
-          onError={() => onBroken?.(picture)}
-        />
+        <View
+          style={[
+            absoluteRect(wholeOf(size)),
+            { transform: photoTransform(size, bounds, picture) },
+          ]}
+        >
+          <CellImage cell={cell} {...image} />
+        </View>
       </Motion>
     </View>
   );

@@ -1,5 +1,5 @@
-import type { Picture } from '@/collage/geometry';
 import type { Renditions } from '@/collage/renditions';
+import type { Picture } from '@/collage/scene';
 
 import type { PictureSource } from './PictureView';
 

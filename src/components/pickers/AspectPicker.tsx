@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { canvasSize } from '@/collage/geometry';
-import { ASPECTS, type Aspect } from '@/collage/model';
+import { canvasSize } from '@/collage/aspects';
+import type { Aspect } from '@/collage/model';
 import { t } from '@/i18n';
 
 import { Chip, CHIP_GAP } from '../choices/Chip';
 import type { ChoiceProps } from '../choices/Choice';
 import { EvenRow } from '../EvenRow';
 
-export function AspectPicker({ value, onChange }: ChoiceProps<Aspect>): ReactElement {
+export function AspectPicker<A extends Aspect>({
+  options,
+  value,
+  onChange,
+}: ChoiceProps<A> & { options: readonly A[] }): ReactElement {
   return (
     <EvenRow role="radiogroup" aria-label={t('setup.aspect')} gap={CHIP_GAP}>
-      {ASPECTS.map((aspect) => (
+      {options.map((aspect) => (
         <Chip
           key={aspect}
           title={aspect}

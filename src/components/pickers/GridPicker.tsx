@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GRID_PRESETS, gridLabel, sameGrid } from '@/collage/grid';
+import { GRID_PRESETS, gridLabel, gridLayout, sameGrid } from '@/collage/grid';
 import type { Grid } from '@/collage/model';
 import { SPACE } from '@/constants/metrics';
 import { t } from '@/i18n';
@@ -34,7 +34,13 @@ export function GridPicker({ value, onChange }: ChoiceProps<Grid>): ReactElement
             name={nameOf(preset)}
             chosen={!custom && sameGrid(preset, value)}
             glyph={(color) => (
-              <LayoutGlyph grid={preset} size={GLYPH_BOX} gap={2} radius={2} colors={[color]} />
+              <LayoutGlyph
+                layout={gridLayout(preset)}
+                size={GLYPH_BOX}
+                gap={2}
+                radius={2}
+                colors={[color]}
+              />
             )}
             onPress={() => {
               setCustom(false);

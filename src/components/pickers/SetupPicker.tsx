@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Setup } from '@/collage/model';
+import { BASIC_ASPECTS, type BasicAspect, type Setup } from '@/collage/model';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { useCompact } from '@/hooks/useCompact';
 
-import type { ChoiceProps } from '../choices/Choice';
 import { AspectPicker } from './AspectPicker';
 import { FitPicker } from './FitPicker';
 import { GridPicker } from './GridPicker';
 import { ShapePreview } from './ShapePreview';
+import type { ChoiceProps } from '../choices/Choice';
 
 export const SETUP_PARTS = ['grid', 'aspect', 'fit'] as const;
 export type SetupPart = (typeof SETUP_PARTS)[number];
@@ -19,7 +19,7 @@ export function SetupPicker({
   part,
   value,
   onChange,
-}: ChoiceProps<Setup> & { part: SetupPart }): ReactElement {
+}: ChoiceProps<Setup<BasicAspect>> & { part: SetupPart }): ReactElement {
   const height = useWindowDimensions().height * (part === 'grid' ? 0.24 : 0.33);
   // On a short phone the grid's chips are picture enough, and its steppers need the room.
   const previewed = !useCompact() || part === 'aspect';
@@ -27,11 +27,15 @@ export function SetupPicker({
     return <FitPicker pictured value={value.fit} onChange={(fit) => onChange({ ...value, fit })} />;
   return (
     <View style={styles.picker}>
-      {previewed && <ShapePreview shape={value} style={[styles.preview, { height }]} />}
+      {previewed && <ShapePreview setup={value} style={[styles.preview, { height }]} />}
       {part === 'grid' ? (
         <GridPicker value={value} onChange={(grid) => onChange({ ...value, ...grid })} />
       ) : (
-        <AspectPicker value={value.aspect} onChange={(aspect) => onChange({ ...value, aspect })} />
+        <AspectPicker
+          options={BASIC_ASPECTS}
+          value={value.aspect}
+          onChange={(aspect) => onChange({ ...value, aspect })}
+        />
       )}
     </View>
   );

@@ -1,25 +1,27 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { canvasSize } from '@/collage/geometry';
-import { shapeLabel } from '@/collage/grid';
-import type { Shape } from '@/collage/model';
+import { canvasSize } from '@/collage/aspects';
+import type { Setup } from '@/collage/model';
+import { setupAsPreset } from '@/collage/settings';
 import { SPACE } from '@/constants/metrics';
 import { themed } from '@/context/theme';
 import { t } from '@/i18n';
+import { shapeLabel } from '@/i18n/labels';
 
+import { LayoutGlyph } from '../LayoutGlyph';
 import { ScaleToFit } from '../ScaleToFit';
 import { canvasEdge } from '../surfaces';
-import { LayoutGlyph } from '../LayoutGlyph';
 
 export function ShapePreview({
-  shape,
+  setup,
   style,
 }: {
-  shape: Shape;
+  setup: Setup;
   style: StyleProp<ViewStyle>;
 }): ReactElement {
   const styles = useStyles();
+  const shape = setupAsPreset(setup);
   const { width, height } = canvasSize(shape.aspect, 720);
   return (
     <View
@@ -32,7 +34,7 @@ export function ShapePreview({
         {(scale) => (
           <View style={styles.canvas}>
             <LayoutGlyph
-              grid={shape}
+              layout={shape.layout}
               size={{ width: width * scale - SPACE.sm, height: height * scale - SPACE.sm }}
               gap={3}
               radius={3}

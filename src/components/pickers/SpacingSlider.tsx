@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_SPACING } from '@/collage/model';
+import { MAX_DEFAULT_SPACING } from '@/collage/settings';
 import { SPACE } from '@/constants/metrics';
 import { t } from '@/i18n';
 
@@ -23,7 +23,7 @@ export function SpacingSlider({
         value={sliding ?? value}
         valueText={text}
         min={0}
-        max={MAX_SPACING}
+        max={MAX_DEFAULT_SPACING}
         onSlide={onSlide ?? setSliding}
         onChange={(next) => {
           setSliding(null);

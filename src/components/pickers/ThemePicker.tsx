@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { gridLayout } from '@/collage/grid';
 import { THEMES, type ThemeName } from '@/collage/settings';
 import { RADIUS } from '@/constants/metrics';
 import { PALETTES } from '@/constants/palettes';
@@ -20,7 +21,7 @@ function ThemeArt({ theme }: { theme: ThemeName }): ReactElement {
     <View style={[styles.screen, { backgroundColor: surface, borderColor: hairline }]}>
       <View style={[styles.title, { backgroundColor: muted }]} />
       <LayoutGlyph
-        grid={{ rows: 2, cols: 3 }}
+        layout={gridLayout({ rows: 2, cols: 3 })}
         size={{ width: 58, height: 38 }}
         gap={2}
         radius={2}

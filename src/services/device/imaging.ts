@@ -6,8 +6,8 @@ import {
   type ImageRef as Rendered,
 } from 'expo-image-manipulator';
 
-import { scalePixels } from '@/collage/geometry';
 import type { Size } from '@/collage/model';
+import { scalePixels } from '@/collage/rect';
 
 import type { Decoded, Imaging } from '../types';
 

@@ -8,8 +8,8 @@ import { diagnose } from '../disk';
 import { ignore } from '../failure';
 import type { Services } from '../types';
 import { createDrafts } from './drafts';
-import { createRecords } from './records';
 import { listingOf } from './listing';
+import { createRecords } from './records';
 import { tidyProject } from './tidy';
 import type { Storage } from './types';
 

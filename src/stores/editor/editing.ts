@@ -22,6 +22,7 @@ import { t } from '@/i18n';
 import type { System } from '@/services/types';
 
 import { importsDone, type EditorStore } from './state';
+import type { Notice } from './viewState';
 
 /** What the editor's taps and gestures mean. */
 export interface Editing {
@@ -35,15 +36,15 @@ export interface Editing {
   autoPlace(): Promise<void>;
   undo(): void;
   redo(): void;
-  notify(text: string): void;
-  markMissing(photoId: string): void;
+  notify(text: string, action?: Notice['action']): void;
+  markMissing(cell: number): void;
 }
 
 export function createEditing(store: EditorStore, system: System): Editing {
   const { getState, setState } = store;
 
-  function notify(text: string, undoable = false): void {
-    setState({ notice: { text, undoable } });
+  function notify(text: string, action?: Notice['action']): void {
+    setState({ notice: { text, action } });
     system.announce(text);
   }
 
@@ -74,10 +75,14 @@ export function createEditing(store: EditorStore, system: System): Editing {
         notice: null,
       })),
 
-    markMissing: (id) => setState(({ uris }) => ({ uris: { ...uris, [id]: null } })),
+    markMissing(cell) {
+      const { preview, workspace, uris } = getState();
+      const id = (preview ?? collageOf(workspace)).cells[cell]?.photoId;
+      if (id) setState({ uris: { ...uris, [id]: null } });
+    },
 
     removePhoto(id) {
-      if (change((workspace) => removePhoto(workspace, id))) notify(t('done.removed'), true);
+      if (change((workspace) => removePhoto(workspace, id))) notify(t('done.removed'), 'undo');
     },
 
     tapCell(cell) {
@@ -94,7 +99,7 @@ export function createEditing(store: EditorStore, system: System): Editing {
     clearCell(cell) {
       if (!edit(clear(cell))) return;
       system.pulse();
-      notify(t('done.cleared', { cell: cell + 1 }), true);
+      notify(t('done.cleared', { cell: cell + 1 }), 'undo');
     },
 
     swapCells(from, to) {

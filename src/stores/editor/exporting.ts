@@ -1,13 +1,13 @@
 import type { View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Scene } from '@/collage/geometry';
-import { PROGRESS, type Exported, type Exporter } from '@/services/exporter';
+import type { Scene } from '@/collage/scene';
+import type { Exported, Exporter, ExportPhase } from '@/services/exporter';
 import { asFailure, type Failure } from '@/services/failure';
 import type { Tiles } from '@/services/tiles';
 
 type ExportStatus =
-  | { phase: 'running'; progress: number }
+  | { phase: ExportPhase; progress: number }
   | { phase: 'saved'; exported: Exported }
   | { phase: 'failed'; failure: Failure };
 
@@ -31,15 +31,15 @@ export interface ExportState {
   cancel(): boolean;
 }
 
-export const canCancel = (status: ExportStatus): boolean =>
-  status.phase === 'running' && status.progress < PROGRESS.saving;
+export const canCancel = ({ phase }: ExportStatus): boolean =>
+  phase === 'cutting' || phase === 'capturing' || phase === 'encoding';
 
 export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<ExportState> {
   let running: AbortController | null = null;
   let serial = 0;
 
   return createStore<ExportState>((set, get) => ({
-    status: { phase: 'running', progress: 0 },
+    status: { phase: 'cutting', progress: 0 },
     captureRequest: null,
     unfinished: 0,
 
@@ -52,13 +52,13 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
       let captureRequest: CaptureRequest | null = null;
 
       set({ unfinished: get().unfinished + 1 });
-      report({ phase: 'running', progress: PROGRESS.started });
+      report({ phase: 'cutting', progress: 0 });
       try {
         const exported = await exporter({
           scene,
           tiles,
           signal,
-          onProgress: (progress) => report({ phase: 'running', progress }),
+          onProgress: (phase, progress) => report({ phase, progress }),
           present: (cut) =>
             new Promise((onReady, onFail) => {
               captureRequest = { serial: ++serial, scene, tiles: cut, onReady, onFail };

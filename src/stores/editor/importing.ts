@@ -62,7 +62,7 @@ export function createImporting(
       const room = importLimit(getState().workspace);
       // To the system picker, a limit of 0 would mean no limit.
       if (room === 0) {
-        notify(t('hint.stripFull'));
+        notify(t('importing.stripFull'));
         return [];
       }
       setState({ picking: true });
@@ -70,7 +70,7 @@ export function createImporting(
         const granted = await picker.requestAccess();
         setState({ accessDenied: !granted });
         if (!granted) {
-          system.announce(t('strip.denied'));
+          system.announce(t('importing.denied'));
           return [];
         }
         await beforePicker();
@@ -95,8 +95,8 @@ export function createImporting(
       if (jobs.length < all.length) {
         notify(
           importLimit(workspace) === 0
-            ? t('hint.stripFull')
-            : t('hint.capped', { count: jobs.length }),
+            ? t('importing.stripFull')
+            : t('importing.capped', { count: jobs.length }),
         );
       }
 
@@ -107,7 +107,7 @@ export function createImporting(
         // One more than can decode, so that copying one photo's files overlaps decoding the next.
         limit.concurrency = decodeQueue.parallel + 1;
         return failure
-          ? [{ name: picked.name ?? t('strip.unnamedFile', { photo: index + 1 }), failure }]
+          ? [{ name: picked.name ?? t('importing.unnamedFile', { photo: index + 1 }), failure }]
           : [];
       });
       if (closed.aborted) return [];

@@ -1,4 +1,4 @@
-import { layOut } from '@/collage/geometry';
+import { layOut } from '@/collage/scene';
 import { contentOf, isImporting } from '@/collage/workspace';
 import { ignore } from '@/services/failure';
 import type { Tiles } from '@/services/tiles';

@@ -36,7 +36,7 @@ export function createRecoveryKeeper(store: EditorStore, storage: Storage): Reco
       failing = false;
     } catch (error) {
       // Said once, and only when there is work at stake.
-      if (dirty && !failing) showFailure(error, t('editor.recoveryFailed'));
+      if (dirty && !failing) showFailure(error, t('saving.recoveryFailed'));
       failing = dirty;
     }
   }

@@ -4,12 +4,12 @@ import { createTiles } from '@/services/tiles';
 
 import type { Runtime } from '../runtime';
 import { until } from '../until';
-import { precutTiles } from './precutTiles';
 import { createEditing, type Editing } from './editing';
 import { createExportStore, type ExportState } from './exporting';
 import { createImporting, type Importing } from './importing';
-import type { SessionInit } from './sessionInit';
+import { precutTiles } from './precutTiles';
 import { createRecoveryKeeper } from './recovery';
+import type { SessionInit } from './sessionInit';
 import { createEditorStore, currentProject, importsDone, type EditorStore } from './state';
 
 /** One open project: its state, and everything that can be done to it. */

@@ -1,5 +1,5 @@
 import { blankCollage } from '@/collage/edits';
-import type { Content, Project, Setup } from '@/collage/model';
+import type { Content, Preset, Project } from '@/collage/model';
 import { newProject } from '@/collage/project';
 import type { Renditions } from '@/collage/renditions';
 import type { PickedPhoto } from '@/services/types';
@@ -17,8 +17,8 @@ export interface SessionInit {
   picked?: PickedPhoto[];
 }
 
-export function openNew({ system, settings }: Runtime, setup: Setup): SessionInit {
-  const collage = blankCollage(setup, settings.getState().settings.spacingPx);
+export function openNew({ system, settings }: Runtime, preset: Preset): SessionInit {
+  const collage = blankCollage(preset, settings.getState().settings.spacingPx);
   const project = newProject(system.newId(), system.now(), collage);
   return { project, saved: project, uris: {} };
 }

@@ -1,27 +1,15 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Layout, Project } from '@/collage/model';
+import type { Project } from '@/collage/model';
 import { sameContent } from '@/collage/project';
 import { contentOf, isImporting, openWorkspace, type Workspace } from '@/collage/workspace';
 
 import { until } from '../until';
 import type { SessionInit } from './sessionInit';
+import { INITIAL_VIEW_STATE, type ViewState } from './viewState';
 
-/** A short message that takes the hint's place for a moment. */
-interface Notice {
-  text: string;
-  undoable?: boolean;
-}
-
-export interface EditorState extends Omit<SessionInit, 'picked'> {
+export interface EditorState extends Omit<SessionInit, 'picked'>, ViewState {
   workspace: Workspace;
-  selectedPhotoId: string | null;
-  touchedCell: number;
-  notice: Notice | null;
-  /** The layout sheet's choice, shown on the canvas until it is applied or cancelled. */
-  trialLayout: Layout | null;
-  /** Where on the screen the layout sheet begins, while it is open. */
-  sheetTop: number | null;
   picking: boolean;
   accessDenied: boolean;
 }
@@ -34,11 +22,7 @@ export const createEditorStore = ({ project, saved, uris }: SessionInit): Editor
     saved,
     uris,
     workspace: openWorkspace(project),
-    selectedPhotoId: null,
-    touchedCell: 0,
-    notice: null,
-    trialLayout: null,
-    sheetTop: null,
+    ...INITIAL_VIEW_STATE,
     picking: false,
     accessDenied: false,
   }));

@@ -5,13 +5,18 @@ import {
   blankCollage,
   changeFit,
   changeLayout,
+  changeStyle,
   clear,
+  flip,
   place,
   reframe,
+  rotate,
   swap,
+  toggleShowWhole,
 } from '@/collage/edits';
-import { GRID_PRESETS } from '@/collage/grid';
-import { ASPECTS, FITS } from '@/collage/model';
+import { GRID_PRESETS, gridLayout } from '@/collage/grid';
+import { countCells } from '@/collage/layout';
+import { FITS } from '@/collage/model';
 import {
   applyEdit,
   collageOf,
@@ -31,10 +36,13 @@ const photo = (id) => ({ id, width: 4000, height: 3000 });
 const ids = (count, prefix = 'p') => Array.from({ length: count }, (_, index) => prefix + index);
 const start = (count) =>
   openWorkspace({
-    collage: blankCollage({ rows: 2, cols: 3, aspect: '1:1', fit: 'crop' }, 12),
+    collage: blankCollage(
+      { layout: gridLayout({ rows: 2, cols: 3 }), aspect: '1:1', fit: 'crop' },
+      12,
+    ),
     photos: ids(count).map(photo),
   });
-const edited = (workspace, ...edits) => edits.reduce(applyEdit, workspace);
+const edited = (workspace, ...edits) => edits.reduce((w, edit) => applyEdit(w, edit), workspace);
 const cellsOf = (workspace) => collageOf(workspace).cells.map((cell) => cell?.photoId ?? null);
 const imported = (workspace, id) => fillSlot(reserveSlots(workspace, [id]), photo(id));
 
@@ -54,6 +62,16 @@ test('an edit that changes nothing is no step, and keeps the redo stack', () => 
   expect(edited(workspace, clear(0)).history.future).toEqual([]);
 });
 
+test('a run of edits under one key is one step, and none if it ends where it began', () => {
+  const zoom = (w, by, key = 'zoom') => applyEdit(w, reframe(0, { x: 0.5, y: 0.5, zoom: by }), key);
+  const placed = edited(start(1), place(0, 'p0'));
+  const run = zoom(zoom(zoom(placed, 2), 3), 4);
+  expect(contentOf(undo(run))).toEqual(contentOf(placed));
+  expect(zoom(run, 1).history).toMatchObject({ past: placed.history.past, future: [] });
+  expect(zoom(run, 2, 'other').history.past).toHaveLength(3);
+  expect(zoom(redo(undo(run)), 2).history.past).toHaveLength(3);
+});
+
 test('fifty steps are kept, and the oldest dropped', () => {
   let workspace = edited(start(36), ...ids(60).map((_, step) => place(0, `p${step % 36}`)));
   for (let step = 0; step < 60; step += 1) workspace = undo(workspace);
@@ -68,7 +86,7 @@ test('Auto-place fills the empty cells with the unplaced photos, in order, as on
 });
 
 test('a layout change keeps cells by index, and Undo brings back those it dropped', () => {
-  const to = (rows, cols) => changeLayout({ rows, cols, aspect: '4:5', spacingPx: 0 });
+  const to = (rows, cols) => changeLayout(gridLayout({ rows, cols }));
   const full = edited(start(6), autoPlace);
   expect(cellsOf(edited(full, to(3, 2)))).toEqual(ids(6));
   expect(cellsOf(edited(full, to(1, 2)))).toEqual(ids(2));
@@ -107,11 +125,9 @@ test('10,000 random edits keep every promise', () => {
     (w, a) => applyEdit(w, clear(a % 12)),
     (w, a, b) => applyEdit(w, swap(a % 12, b % 12)),
     (w, a) => applyEdit(w, changeFit(among(FITS, a))),
-    (w, a, b) =>
-      applyEdit(
-        w,
-        changeLayout({ ...among(GRID_PRESETS, a), aspect: among(ASPECTS, b), spacingPx: b % 25 }),
-      ),
+    (w, a, b) => applyEdit(w, changeLayout(gridLayout(among(GRID_PRESETS, a + b)))),
+    (w, a) => applyEdit(w, changeStyle({ spacingPx: a % 121 })),
+    (w, a, b) => applyEdit(w, among([rotate, flip, toggleShowWhole], b)(a % 12), `cell ${a % 2}`),
     (w, a, b) =>
       applyEdit(w, reframe(a % 12, { x: (a % 11) / 10, y: (b % 11) / 10, zoom: 1 + (b % 4) })),
     (w) => applyEdit(w, autoPlace),
@@ -130,8 +146,8 @@ test('10,000 random edits keep every promise', () => {
     ([move, a, b], step) => {
       workspace = among(moves, move)(workspace, a, b, step);
       const content = contentOf(workspace);
-      const { rows, cols, cells } = content.collage;
-      expect(cells).toHaveLength(rows * cols);
+      const { layout, cells } = content.collage;
+      expect(cells).toHaveLength(countCells(layout));
       expect(
         cells.filter((cell) => cell && !content.photos.some(({ id }) => id === cell.photoId)),
       ).toEqual([]);

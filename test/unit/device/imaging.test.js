@@ -2,7 +2,7 @@ import '../../fakes/phone/install';
 
 import { Directory, Paths } from 'expo-file-system';
 
-import { wholeOf } from '@/collage/geometry';
+import { wholeOf } from '@/collage/rect';
 import { createDecodeQueue } from '@/services/decodeQueue';
 import { createCapture } from '@/services/device/capture';
 import { files } from '@/services/device/files';

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-import { changeLayout, reframe } from '@/collage/edits';
-import { layOut } from '@/collage/geometry';
+import { changeLayout, changeStyle, reframe } from '@/collage/edits';
+import { layOut } from '@/collage/scene';
 import { contentOf } from '@/collage/workspace';
 
 import { cacheFile, pathsUnder } from '../../fakes/disk';
@@ -50,8 +50,9 @@ test('tiles are cut ahead once the editor is idle, and not while edits keep comi
 });
 
 test('the tiles kept are bounded', async () => {
+  session.edit(changeLayout('cell'));
   for (let spacingPx = 0; spacingPx < 20; spacingPx += 1) {
-    session.edit(changeLayout({ rows: 1, cols: 1, aspect: '1:1', spacingPx }));
+    session.edit(changeStyle({ spacingPx }));
     await jest.advanceTimersByTimeAsync(1000);
   }
   expect([originalsDecoded(), pathsUnder(world.disk, 'cache').length]).toEqual([20, 3]);

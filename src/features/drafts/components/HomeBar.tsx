@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
 import { Logo } from '@/components/Logo';
+import { Text } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
 import { SPACE } from '@/constants/metrics';
 import { useLibrary } from '@/context/runtime';

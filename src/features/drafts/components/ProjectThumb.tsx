@@ -2,17 +2,15 @@ import equal from 'fast-deep-equal';
 import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { layOut, scaleRect } from '@/collage/geometry';
 import type { Project } from '@/collage/model';
-import { DEFAULT_SETTINGS } from '@/collage/settings';
-import { CollageView } from '@/components/collage/CollageView';
+import { layOut } from '@/collage/scene';
 import { absoluteRect } from '@/components/collage/absoluteRect';
+import { CollageView } from '@/components/collage/CollageView';
+import { scaleScene } from '@/components/collage/scaleScene';
 import { Icon } from '@/components/Icon';
-import { useRuntime } from '@/context/runtime';
+import { useRuntime, useSettings } from '@/context/runtime';
 import { themed, usePalette } from '@/context/theme';
 import { ignore } from '@/services/failure';
-
-const LONG_EDGE = DEFAULT_SETTINGS.exportLongEdge;
 
 /** A collage in a square, drawn live from its photos' thumbnails. */
 export const ProjectThumb = memo(function ProjectThumb({
@@ -25,8 +23,11 @@ export const ProjectThumb = memo(function ProjectThumb({
   const styles = useStyles();
   const { canvas } = usePalette();
   const { storage } = useRuntime();
-  const scene = useMemo(() => layOut(project, LONG_EDGE), [project]);
-  const scale = side / LONG_EDGE;
+  const longEdge = useSettings(({ settings }) => settings.exportLongEdge);
+  const scene = useMemo(
+    () => scaleScene(layOut(project, longEdge, canvas), side / longEdge),
+    [project, longEdge, canvas, side],
+  );
   const [thumbs, setThumbs] = useState<Record<string, string | null>>({});
 
   useEffect(() => {
@@ -48,17 +49,15 @@ export const ProjectThumb = memo(function ProjectThumb({
       <View>
         <CollageView
           scene={scene}
-          scale={scale}
-          background={canvas}
+
           sourceOf={({ photo }) => {
             const uri = thumbs[photo.id];
             return uri ? { uri } : null;
           }}
         />
-        {scene.cells.map((cell, index) => {
+        {scene.cells.map((rect, index) => {
           const photoId = project.collage.cells[index]?.photoId;
           if (photoId && thumbs[photoId] !== null) return null;
-          const rect = scaleRect(cell, scale);
           return (
             <View key={index} style={[absoluteRect(rect), styles.square, styles.vacant]}>
               {photoId && (

@@ -1,17 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { canvasSize } from '@/collage/geometry';
-import { shapeLabel } from '@/collage/grid';
-import type { Setup } from '@/collage/model';
+import { canvasSize } from '@/collage/aspects';
+import type { Preset } from '@/collage/model';
 import { TEMPLATES } from '@/collage/templates';
+import { LayoutGlyph } from '@/components/LayoutGlyph';
 import { Press } from '@/components/Press';
 import { cardSurface } from '@/components/surfaces';
 import { Text } from '@/components/Text';
-import { LayoutGlyph } from '@/components/LayoutGlyph';
 import { SPACE } from '@/constants/metrics';
 import { themed } from '@/context/theme';
 import { t } from '@/i18n';
+import { shapeLabel } from '@/i18n/labels';
 import { Failure } from '@/services/failure';
 import { showFailure } from '@/stores/toast';
 
@@ -20,7 +20,7 @@ const ART_SIDE = 64;
 export const TemplateRow = memo(function TemplateRow({
   onStart,
 }: {
-  onStart(setup: Setup): void;
+  onStart(preset: Preset): void;
 }): ReactElement {
   const styles = useStyles();
   return (
@@ -30,20 +30,20 @@ export const TemplateRow = memo(function TemplateRow({
       style={styles.bleed}
       contentContainerStyle={styles.row}
     >
-      {TEMPLATES.map(({ id, title, setup }) => {
-        const caption = setup ? shapeLabel(setup) : t('draft.problem.damaged');
+      {TEMPLATES.map(({ id, title, preset }) => {
+        const caption = preset ? shapeLabel(preset) : t('draft.problem.damaged');
         return (
           <Press
             key={id}
             aria-label={`${title}, ${caption}`}
-            onPress={() => (setup ? onStart(setup) : showFailure(new Failure('damaged')))}
+            onPress={() => (preset ? onStart(preset) : showFailure(new Failure('damaged')))}
             style={styles.card}
           >
             <View style={styles.art}>
-              {setup && (
+              {preset && (
                 <LayoutGlyph
-                  grid={setup}
-                  size={canvasSize(setup.aspect, ART_SIDE)}
+                  layout={preset.layout}
+                  size={canvasSize(preset.aspect, ART_SIDE)}
                   gap={3}
                   radius={3}
                 />

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Setup } from '@/collage/model';
+import type { Preset } from '@/collage/model';
 import { ask } from '@/components/overlays/ask';
 import { useRuntime } from '@/context/runtime';
 import { t } from '@/i18n';
@@ -39,7 +39,7 @@ const eitherVersion: Chooser = async (library, id) => {
 };
 
 interface Openers {
-  start(setup: Setup): void;
+  start(preset: Preset): void;
   resume(id: string): void;
   open(id: string): void;
 }
@@ -53,7 +53,7 @@ export function useOpeners(onOpen: (init: SessionInit) => void): Openers {
       if (version) onOpen(await openStored(runtime, version.project, version.saved));
     }
     return {
-      start: (setup) => onOpen(openNew(runtime, setup)),
+      start: (preset) => onOpen(openNew(runtime, preset)),
       resume: (id) => void enter(unsavedVersion, id).catch(showFailure),
       open: (id) => void enter(eitherVersion, id).catch(showFailure),
     };

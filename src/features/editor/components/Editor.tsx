@@ -9,11 +9,11 @@ import { useEditor, useSession } from '@/context/session';
 import { themed } from '@/context/theme';
 import { useCompact } from '@/hooks/useCompact';
 
-import { useSeparator } from '../hooks/useSeparator';
 import { EditorBar } from './EditorBar';
 import { Stage } from './Stage';
 import { Strip } from './strip/Strip';
 import { ToolRow } from './ToolRow';
+import { useSeparator } from '../hooks/useSeparator';
 
 function FitToggle(): ReactElement {
   const { edit } = useSession();
@@ -31,9 +31,8 @@ export function Editor({ onBack, onExport }: { onBack(): void; onExport(): void 
   const { store } = useSession();
   useEffect(
     () =>
-      store.subscribe(({ trialLayout }, before) => {
-        if (trialLayout && !before.trialLayout)
-          scroller.current?.scrollTo({ y: 0, animated: false });
+      store.subscribe(({ preview }, before) => {
+        if (preview && !before.preview) scroller.current?.scrollTo({ y: 0, animated: false });
       }),
     [store],
   );

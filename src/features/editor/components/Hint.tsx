@@ -37,11 +37,11 @@ export function Hint(): ReactElement {
 
   return (
     <View style={styles.lane}>
-      <View testID="hint" style={[styles.pill, notice?.undoable && styles.withAction]}>
+      <View testID="hint" style={[styles.pill, notice?.action === 'undo' && styles.withAction]}>
         <Text variant="note" tone="onInverse" centred style={styles.words}>
           {notice?.text ?? step}
         </Text>
-        {notice?.undoable && (
+        {notice?.action === 'undo' && (
           <Button
             small
             kind="plain"

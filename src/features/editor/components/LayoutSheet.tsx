@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { filledCells } from '@/collage/edits';
-import { cellCount } from '@/collage/grid';
-import type { Layout } from '@/collage/model';
+import { changeLayout, filledCells } from '@/collage/edits';
+import { gridLayout, gridOf } from '@/collage/grid';
+import { BASIC_ASPECTS, type Collage } from '@/collage/model';
 import { collageOf } from '@/collage/workspace';
 import { Button } from '@/components/Button';
 import { EvenRow } from '@/components/EvenRow';
@@ -17,23 +17,24 @@ import { SPACE } from '@/constants/metrics';
 import { useSession } from '@/context/session';
 import { t } from '@/i18n';
 
-export function LayoutSheet({ close }: { close(layout?: Layout): void }): ReactElement {
+export function LayoutSheet({ close }: { close(layout?: Collage): void }): ReactElement {
   const { store } = useSession();
   const [collage] = useState(() => collageOf(store.getState().workspace));
-  const [layout, setLayout] = useState<Layout>(collage);
-  const dropped = filledCells(collage).filter((cell) => cell >= cellCount(layout)).length;
+  const [layout, setLayout] = useState<Collage>(collage);
+  const dropped = filledCells(collage).filter((cell) => cell >= layout.cells.length).length;
 
-  const tryOn = (changes: Partial<Layout>): void => {
-    const trialLayout = { ...layout, ...changes };
-    setLayout(trialLayout);
-    if (store.getState().trialLayout) store.setState({ trialLayout });
+  const tryOn = (changes: Partial<Collage>): void => {
+    const changed = { ...layout, ...changes };
+    const preview = changeLayout(changed.layout, collage.cells)({ collage: changed, photos: [] });
+    setLayout(preview);
+    if (store.getState().preview) store.setState({ preview });
   };
-  const trySpacing = (spacingPx: number): void => tryOn({ spacingPx });
+  const trySpacing = (spacingPx: number): void => tryOn({ style: { ...layout.style, spacingPx } });
 
   return (
     <Sheet
       title={t('editor.tools.layout')}
-      onTop={(sheetTop) => store.getState().trialLayout && store.setState({ sheetTop })}
+      onTop={(sheetTop) => store.getState().preview && store.setState({ sheetTop })}
       aside={
         <Text variant="note" tone="danger" aria-live="polite">
           {dropped > 0 && t('layout.drops', { count: dropped })}
@@ -46,13 +47,20 @@ export function LayoutSheet({ close }: { close(layout?: Layout): void }): ReactE
         </EvenRow>
       }
     >
-      <GridPicker value={layout} onChange={tryOn} />
+      <GridPicker
+        value={gridOf(layout.layout) ?? { rows: 2, cols: 2 }}
+        onChange={(grid) => tryOn({ layout: gridLayout(grid) })}
+      />
       <Section title={t('setup.aspect')}>
-        <AspectPicker value={layout.aspect} onChange={(aspect) => tryOn({ aspect })} />
+        <AspectPicker
+          options={BASIC_ASPECTS}
+          value={layout.aspect}
+          onChange={(aspect) => tryOn({ aspect })}
+        />
       </Section>
       <View style={styles.spacing}>
         <Section title={t('layout.spacing')} />
-        <SpacingSlider value={layout.spacingPx} onSlide={trySpacing} onChange={trySpacing} />
+        <SpacingSlider value={layout.style.spacingPx} onSlide={trySpacing} onChange={trySpacing} />
       </View>
     </Sheet>
   );

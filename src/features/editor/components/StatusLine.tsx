@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { filledCells } from '@/collage/edits';
-import { shapeLabel } from '@/collage/grid';
 import { collageOf } from '@/collage/workspace';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/metrics';
 import { useEditor } from '@/context/session';
 import { useCompact } from '@/hooks/useCompact';
 import { t } from '@/i18n';
+import { shapeLabel } from '@/i18n/labels';
 
 export function StatusLine(): ReactElement {
   const compact = useCompact();

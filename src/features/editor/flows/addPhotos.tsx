@@ -15,7 +15,7 @@ export async function importPicked(session: Session, picked: PickedPhoto[]): Pro
   const skipped = await session.importPhotos(picked);
   const [first] = skipped;
   if (!first) return;
-  const title = t('strip.skipped', { count: skipped.length });
+  const title = t('importing.skipped', { count: skipped.length });
   if (skipped.every(({ failure }) => failure.kind === 'storageFull'))
     return showFailure(first.failure, title);
 

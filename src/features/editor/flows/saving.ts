@@ -23,7 +23,7 @@ export async function saveDraft(session: Session): Promise<boolean> {
   if (!name) return false;
   try {
     await session.save(name);
-    showToast({ kind: 'success', text: t('editor.saved') });
+    showToast({ kind: 'success', text: t('saving.saved') });
     return true;
   } catch (error) {
     showFailure(error);
@@ -34,9 +34,9 @@ export async function saveDraft(session: Session): Promise<boolean> {
 /** Asks what to do with unsaved changes. Resolves with whether the editor may close. */
 export async function confirmLeave(session: Session): Promise<boolean> {
   const { name } = session.store.getState().project;
-  const body = name ? t('editor.leaveNamed', { name }) : t('editor.leaveNew');
-  const answer = await ask({ title: t('editor.leaveTitle'), body }, [
-    { value: 'save', label: t('editor.saveDraft'), kind: 'primary' },
+  const body = name ? t('saving.leaveNamed', { name }) : t('saving.leaveNew');
+  const answer = await ask({ title: t('saving.leaveTitle'), body }, [
+    { value: 'save', label: t('saving.saveDraft'), kind: 'primary' },
     { value: 'discard', label: t('common.discard'), kind: 'danger' },
   ]);
   if (answer === 'save') return saveDraft(session);

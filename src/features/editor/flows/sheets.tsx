@@ -1,5 +1,5 @@
-import { changeLayout, filledCells } from '@/collage/edits';
-import type { Layout } from '@/collage/model';
+import { filledCells } from '@/collage/edits';
+import type { Collage } from '@/collage/model';
 import { collageOf } from '@/collage/workspace';
 import { SessionContext } from '@/context/session';
 import { t } from '@/i18n';
@@ -13,14 +13,14 @@ import { LayoutSheet } from '../components/LayoutSheet';
 export async function openLayout(session: Session): Promise<void> {
   if (isCovered(overlayStore.getState())) return;
   const { store } = session;
-  store.setState(({ workspace }) => ({ trialLayout: collageOf(workspace) }));
-  const layout = await showOverlay<Layout>((close) => (
+  store.setState(({ workspace }) => ({ preview: collageOf(workspace) }));
+  const layout = await showOverlay<Collage>((close) => (
     <SessionContext value={session}>
       <LayoutSheet close={close} />
     </SessionContext>
   ));
-  if (layout) session.edit(changeLayout(layout));
-  store.setState({ trialLayout: null, sheetTop: null });
+  if (layout) session.edit(() => layout);
+  store.setState({ preview: null, sheetTop: null });
 }
 
 export function openAdjust(session: Session, swapping = false): void {

@@ -3,7 +3,8 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Grid, Size } from '@/collage/model';
+import type { Rect } from '@/collage/model';
+import { hitTest } from '@/collage/rect';
 import { collageOf } from '@/collage/workspace';
 import { useSession } from '@/context/session';
 
@@ -29,11 +30,7 @@ interface CanvasGestures {
 }
 
 /** Long-press to clear and drag to swap, recognised on the UI thread for the whole canvas at once. */
-export function useCanvasGestures(
-  { rows, cols }: Grid,
-  { width, height }: Size,
-  guard: TapGuard,
-): CanvasGestures {
+export function useCanvasGestures(areas: Rect[], guard: TapGuard): CanvasGestures {
   const session = useSession();
   const [lifted, setLifted] = useState(OUTSIDE);
   const start = useSharedValue({ x: 0, y: 0, cell: OUTSIDE });
@@ -43,8 +40,7 @@ export function useCanvasGestures(
     const { reset, release } = guard;
     const cellAt = (x: number, y: number): number => {
       'worklet';
-      if (x < 0 || y < 0 || x >= width || y >= height) return OUTSIDE;
-      return Math.floor((y / height) * rows) * cols + Math.floor((x / width) * cols);
+      return hitTest(areas, { x, y });
     };
     const follow = ({ x, y }: { x: number; y: number }): void => {
       'worklet';
@@ -92,7 +88,7 @@ export function useCanvasGestures(
       });
 
     return Gesture.Race(pan, longPress);
-  }, [session, guard, rows, cols, width, height, start, drag]);
+  }, [session, guard, areas, start, drag]);
 
   return { gesture, drag, lifted };
 }

@@ -1,3 +1,4 @@
+import { gridOf } from '@/collage/grid';
 import { collageOf, stripOf } from '@/collage/workspace';
 import { useEditor } from '@/context/session';
 import { t } from '@/i18n';
@@ -6,7 +7,8 @@ import { t } from '@/i18n';
 export function useCellNames(): (index: number) => string {
   const workspace = useEditor((state) => state.workspace);
   const uris = useEditor((state) => state.uris);
-  const { cells, cols } = collageOf(workspace);
+  const { cells, layout } = collageOf(workspace);
+  const cols = gridOf(layout)?.cols ?? 1;
   const strip = stripOf(workspace).map(({ id }) => id);
   const describe = (photoId: string): string =>
     uris[photoId] ? t('cell.photo', { photo: strip.indexOf(photoId) + 1 }) : t('cell.missing');

@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 
 import { useRuntime } from '@/context/runtime';
 import { ignore } from '@/services/failure';
-import type { SessionInit } from '@/stores/editor/sessionInit';
 import { createSession, type Session } from '@/stores/editor/session';
+import type { SessionInit } from '@/stores/editor/sessionInit';
 
 import { importPicked } from '../flows/addPhotos';
 

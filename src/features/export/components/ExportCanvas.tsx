@@ -2,26 +2,23 @@ import { useRef, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Picture } from '@/collage/geometry';
+import { toPoints } from '@/collage/scene';
 import { CollageView } from '@/components/collage/CollageView';
 import { useSession } from '@/context/session';
 import { Failure } from '@/services/failure';
 import type { CaptureRequest } from '@/stores/editor/exporting';
-
-import { useExportBackground } from '../hooks/useExportBackground';
 
 function FullSize({
   captureRequest: { scene, tiles, onReady, onFail },
 }: {
   captureRequest: CaptureRequest;
 }): ReactElement {
-  const background = useExportBackground();
   const view = useRef<View>(null);
   // A set, because an image can report that it is shown more than once.
   const shown = useRef(new Set<number>());
-  const scale = 1 / PixelRatio.get();
+  const inPoints = toPoints(scene, PixelRatio.get());
 
-  const onShown = ({ cell }: Picture): void => {
+  const onShown = (cell: number): void => {
     shown.current.add(cell);
     // An image reports just before it is painted.
     if (shown.current.size === scene.pictures.length)
@@ -30,28 +27,21 @@ function FullSize({
 
   // Padded to whole points, so that no platform's rounding can cost a pixel. The export crops it.
   const padded = {
-    width: Math.ceil(scene.size.width * scale),
-    height: Math.ceil(scene.size.height * scale),
+    width: Math.ceil(inPoints.size.width),
+    height: Math.ceil(inPoints.size.height),
   };
 
   return (
     <View aria-hidden style={styles.offscreen}>
-      <View
-        ref={view}
-
-        collapsable={false}
-        style={[padded, { backgroundColor: background }]}
-      >
+      <View ref={view} collapsable={false} style={[padded, { backgroundColor: scene.background }]}>
         <CollageView
-          scene={scene}
-          scale={scale}
-          background={background}
+          scene={inPoints}
           sourceOf={({ cell }) => {
             const uri = tiles.get(cell);
             return uri ? { uri, cut: true } : null;
           }}
           onShown={onShown}
-          onBroken={({ cell }) => onFail(new Failure('photoUnreadable', { cell }))}
+          onBroken={(cell) => onFail(new Failure('photoUnreadable', { cell }))}
         />
       </View>
     </View>

@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 export function ExportProgress(): ReactElement | null {
   const styles = useStyles();
   const status = useStore(useSession().exporting, (state) => state.status);
-  if (status.phase !== 'running') return null;
+  if (!('progress' in status)) return null;
   return (
     <View
       accessible

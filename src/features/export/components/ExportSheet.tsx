@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Scene } from '@/collage/geometry';
+import type { Scene } from '@/collage/scene';
 import { Button } from '@/components/Button';
 import { CollageView } from '@/components/collage/CollageView';
+import { scaleScene } from '@/components/collage/scaleScene';
 import { previewsFrom } from '@/components/collage/sources';
 import { EvenRow } from '@/components/EvenRow';
-import { ScaleToFit } from '@/components/ScaleToFit';
 import { Sheet } from '@/components/overlays/Sheet';
+import { ScaleToFit } from '@/components/ScaleToFit';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 import { themed } from '@/context/theme';
 import { t } from '@/i18n';
 import { canCancel } from '@/stores/editor/exporting';
 
-import { useExportBackground } from '../hooks/useExportBackground';
 import { ExportProblem } from './ExportProblem';
 import { ExportProgress } from './ExportProgress';
 
@@ -29,10 +29,9 @@ interface Props {
 export function ExportSheet({ scene, onRetry, onShare, close }: Props): ReactElement {
   const styles = useStyles();
   const { exporting } = useSession();
-  const outcome = useStore(exporting, ({ status }) => (status.phase === 'running' ? null : status));
+  const outcome = useStore(exporting, ({ status }) => ('progress' in status ? null : status));
   const cancellable = useStore(exporting, ({ status }) => canCancel(status));
   const sourceOf = previewsFrom(useEditor(({ uris }) => uris));
-  const background = useExportBackground();
   const height = Math.min(360, useWindowDimensions().height * 0.3);
 
   return (
@@ -77,9 +76,7 @@ export function ExportSheet({ scene, onRetry, onShare, close }: Props): ReactEle
           size={scene.size}
           style={[styles.room, { height }]}
         >
-          {(scale) => (
-            <CollageView scene={scene} scale={scale} background={background} sourceOf={sourceOf} />
-          )}
+          {(scale) => <CollageView scene={scaleScene(scene, scale)} sourceOf={sourceOf} />}
         </ScaleToFit>
         <ExportProgress />
       </View>

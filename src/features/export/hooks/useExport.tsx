@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 
-import { layOut } from '@/collage/geometry';
+import { layOut } from '@/collage/scene';
+import { exportBackground } from '@/collage/settings';
 import { contentOf } from '@/collage/workspace';
 import { useRuntime } from '@/context/runtime';
 import { SessionContext } from '@/context/session';
@@ -13,7 +14,7 @@ import { ExportSheet } from '../components/ExportSheet';
 
 /** What the Export button does: one tap starts it, from the collage as it is at that tap. */
 export function useExport(session: Session): () => Promise<void> {
-  const { system } = useRuntime();
+  const { system, settings } = useRuntime();
   const sharing = useRef(false);
   const toast = useRef<Toast | null>(null);
 
@@ -30,7 +31,11 @@ export function useExport(session: Session): () => Promise<void> {
 
   return async () => {
     if (isCovered(overlayStore.getState())) return;
-    const scene = layOut(contentOf(session.store.getState().workspace), session.longEdge);
+    const scene = layOut(
+      contentOf(session.store.getState().workspace),
+      session.longEdge,
+      exportBackground(settings.getState().settings.theme),
+    );
     const { start, cancel } = session.exporting.getState();
 
     async function run(): Promise<void> {

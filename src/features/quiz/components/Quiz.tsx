@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Setup } from '@/collage/model';
+import type { BasicAspect, Setup } from '@/collage/model';
 import {
   DEFAULT_SETTINGS,
   defaultSetup,
@@ -43,7 +43,7 @@ export function Quiz({ onDone, onLeave }: Props): ReactElement {
   useEffect(() => () => previewTheme(null), [previewTheme]);
   useEffect(() => system.announce(t(`quiz.${step}.title`)), [system, step]);
 
-  function finish(chosen: Setup, chosenTheme: ThemeName): void {
+  function finish(chosen: Setup<BasicAspect>, chosenTheme: ThemeName): void {
     void change({ ...setupAsDefaults(chosen), theme: chosenTheme, quizDone: true });
     previewTheme(null);
     onDone();

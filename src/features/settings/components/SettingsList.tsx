@@ -14,9 +14,9 @@ import { APP_VERSION } from '@/constants/version';
 import { useRuntime, useSettings } from '@/context/runtime';
 import { t } from '@/i18n';
 
-import { deleteAllDrafts } from '../flows/deleteAll';
 import { DefaultRow } from './DefaultRow';
 import { SwitchRow } from './SwitchRow';
+import { deleteAllDrafts } from '../flows/deleteAll';
 
 const SIZES = LONG_EDGES.map((value) => ({ value, title: t('common.pixels', { value }) }));
 

@@ -38,9 +38,9 @@ export function CellStepper({ collage, cell }: { collage: Collage; cell: number 
         onPress={() => step(-1)}
       />
       <LayoutGlyph
-        grid={collage}
+        layout={collage.layout}
         size={{ width: 36, height: 36 }}
-        gap={Math.max(collage.rows, collage.cols) > 6 ? 1 : 2}
+        gap={2}
         radius={2}
         colors={collage.cells.map((_, index) => (index === cell ? accent : fill))}
       />

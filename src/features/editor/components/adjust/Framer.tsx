@@ -10,8 +10,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { CENTRED, cropWindow, panned, zoomed } from '@/collage/framing';
-import { scaleToFit } from '@/collage/geometry';
 import type { Framing, Size } from '@/collage/model';
+import { scaleToFit } from '@/collage/rect';
 import { TOUCH } from '@/constants/metrics';
 import { OVER_PHOTO } from '@/constants/palettes';
 import { usePalette } from '@/context/theme';

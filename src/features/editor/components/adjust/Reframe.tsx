@@ -4,8 +4,8 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { reframe } from '@/collage/edits';
 import { MAX_ZOOM, nudged, zoomed } from '@/collage/framing';
-import type { Picture } from '@/collage/geometry';
 import type { Framing } from '@/collage/model';
+import type { Picture } from '@/collage/scene';
 import { Icon } from '@/components/Icon';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';

@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { scaleRect, type Scene } from '@/collage/geometry';
-import { CollageView } from '@/components/collage/CollageView';
+import { scaleRect } from '@/collage/rect';
+import { type Scene } from '@/collage/scene';
 import { absoluteRect } from '@/components/collage/absoluteRect';
+import { CollageView } from '@/components/collage/CollageView';
+import { scaleScene } from '@/components/collage/scaleScene';
 import { previewsFrom } from '@/components/collage/sources';
-import { ScaleToFit } from '@/components/ScaleToFit';
 import { Icon } from '@/components/Icon';
 import { Press } from '@/components/Press';
+import { ScaleToFit } from '@/components/ScaleToFit';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { OVER_PHOTO } from '@/constants/palettes';
 import { useEditor } from '@/context/session';
-import { themed, usePalette } from '@/context/theme';
+import { themed } from '@/context/theme';
 import { t } from '@/i18n';
 
 import { useCellNames } from '../../hooks/useCellNames';
@@ -25,7 +27,6 @@ interface Props {
 
 export function SwapGrid({ scene, from, onChoose }: Props): ReactElement {
   const styles = useStyles();
-  const { canvas } = usePalette();
   const sourceOf = previewsFrom(useEditor(({ uris }) => uris));
   const nameOf = useCellNames();
   return (
@@ -33,7 +34,7 @@ export function SwapGrid({ scene, from, onChoose }: Props): ReactElement {
       <ScaleToFit size={scene.size} style={styles.room}>
         {(scale) => (
           <View>
-            <CollageView scene={scene} scale={scale} background={canvas} sourceOf={sourceOf} />
+            <CollageView scene={scaleScene(scene, scale)} sourceOf={sourceOf} />
             {scene.cells.map((rect, cell) => (
               <Press
                 key={cell}

@@ -1,37 +1,33 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { scaleRect, wholeOf, type Picture, type Scene } from '@/collage/geometry';
-import { collageOf } from '@/collage/workspace';
+import { type Picture, type Scene } from '@/collage/scene';
 import { CollageView } from '@/components/collage/CollageView';
+import { scaleScene } from '@/components/collage/scaleScene';
 import { previewsFrom } from '@/components/collage/sources';
 import { canvasEdge } from '@/components/surfaces';
 import { useEditor, useSession } from '@/context/session';
-import { themed, usePalette } from '@/context/theme';
+import { themed } from '@/context/theme';
 
-import { useCanvasGestures } from '../../hooks/useCanvasGestures';
-import { useCellNames } from '../../hooks/useCellNames';
-import { useTapGuard } from '../../hooks/useTapGuard';
 import { Cell } from './Cell';
 import { DraggedPhoto } from './DraggedPhoto';
 import { SettlingPicture } from './SettlingPicture';
+import { useCanvasGestures } from '../../hooks/useCanvasGestures';
+import { useCellNames } from '../../hooks/useCellNames';
+import { useTapGuard } from '../../hooks/useTapGuard';
 
-export function Canvas({ scene, scale }: { scene: Scene; scale: number }): ReactElement {
+export function Canvas({ scene: full, scale }: { scene: Scene; scale: number }): ReactElement {
   const styles = useStyles();
   const session = useSession();
   const sourceOf = previewsFrom(useEditor(({ uris }) => uris));
-  const grid = useEditor(({ trialLayout, workspace }) => trialLayout ?? collageOf(workspace));
+  const scene = useMemo(() => scaleScene(full, scale), [full, scale]);
   const nameOf = useCellNames();
   const guard = useTapGuard();
-  const { gesture, drag, lifted } = useCanvasGestures(
-    grid,
-    scaleRect(wholeOf(scene.size), scale),
-    guard,
-  );
-  const onBroken = useCallback(({ photo }: Picture) => session.markMissing(photo.id), [session]);
+  const { gesture, drag, lifted } = useCanvasGestures(scene.areas, guard);
+  const onBroken = useCallback((cell: number) => session.markMissing(cell), [session]);
 
-  const cells = scene.cells.map((rect) => scaleRect(rect, scale));
+  const { cells } = scene;
   const pictureIn = (index: number): Picture | undefined =>
     scene.pictures.find(({ cell }) => cell === index);
   const inAir = pictureIn(lifted);
@@ -42,8 +38,7 @@ export function Canvas({ scene, scale }: { scene: Scene; scale: number }): React
       <View testID="canvas" style={styles.canvas}>
         <CollageView
           scene={scene}
-          scale={scale}
-          background={usePalette().canvas}
+
           sourceOf={sourceOf}
           PictureComponent={SettlingPicture}
           onBroken={onBroken}
@@ -66,7 +61,7 @@ export function Canvas({ scene, scale }: { scene: Scene; scale: number }): React
           <DraggedPhoto
             picture={inAir}
             source={inAirSource}
-            scale={scale}
+            radius={scene.radius}
             cells={cells}
             drag={drag}
           />

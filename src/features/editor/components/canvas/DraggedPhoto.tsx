@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { scaleRect, wholeOf } from '@/collage/geometry';
 import type { Rect } from '@/collage/model';
-import { PictureView, type PictureProps } from '@/components/collage/PictureView';
+import { wholeOf } from '@/collage/rect';
 import { absoluteRect } from '@/components/collage/absoluteRect';
+import { PictureView, type PictureProps } from '@/components/collage/PictureView';
 import { SHADOW } from '@/constants/metrics';
 import { OVER_PHOTO } from '@/constants/palettes';
 import { themed } from '@/context/theme';
@@ -26,14 +26,14 @@ function Target({
   return <Animated.View testID="drop-target" style={[absoluteRect(rect), styles.target, marked]} />;
 }
 
-interface Props extends Pick<PictureProps, 'picture' | 'source' | 'scale'> {
+interface Props extends Pick<PictureProps, 'picture' | 'source' | 'radius'> {
   /** In points. */
   cells: Rect[];
   drag: SharedValue<Drag>;
 }
 
 /** A photo in the air: its own cell fades, it follows the finger, and the cell beneath is marked. */
-export function DraggedPhoto({ picture, source, scale, cells, drag }: Props): ReactElement {
+export function DraggedPhoto({ picture, source, radius, cells, drag }: Props): ReactElement {
   const styles = useStyles();
   const following = useAnimatedStyle(() => ({
     transform: [{ translateX: drag.get().dx }, { translateY: drag.get().dy }, { scale: 0.8 }],
@@ -49,12 +49,12 @@ export function DraggedPhoto({ picture, source, scale, cells, drag }: Props): Re
       )}
       <Animated.View
         testID="lifted-photo"
-        style={[absoluteRect(scaleRect(picture.rect, scale)), styles.photo, following]}
+        style={[absoluteRect(picture.rect), styles.photo, following]}
       >
         <PictureView
           picture={{ ...picture, rect: wholeOf(picture.rect) }}
           source={source}
-          scale={scale}
+          radius={radius}
         />
       </Animated.View>
     </View>

@@ -12,7 +12,7 @@ export function AccessNotice(): ReactElement {
   return (
     <View style={styles.notice}>
       <Text variant="note" style={styles.words}>
-        {t('strip.denied')}
+        {t('importing.denied')}
       </Text>
       <OpenSettingsButton kind="plain" />
     </View>

@@ -13,10 +13,10 @@ import { useEditor, useSession } from '@/context/session';
 import { themed, usePalette } from '@/context/theme';
 import { t } from '@/i18n';
 
-import { addPhotos } from '../../flows/addPhotos';
 import { AccessNotice } from './AccessNotice';
 import { StripHeader } from './StripHeader';
 import { RING_ROOM, Thumbnail } from './Thumbnail';
+import { addPhotos } from '../../flows/addPhotos';
 
 /** A compact strip has smaller thumbnails and no header, which leaves a small phone more canvas. */
 export function Strip({ compact }: { compact: boolean }): ReactElement {

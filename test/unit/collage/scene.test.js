@@ -1,15 +1,17 @@
-import { assert, constantFrom, double, integer, property, record } from 'fast-check';
+import { assert, constantFrom, integer, property, record } from 'fast-check';
 
+import { canvasSize, dotsPerInch } from '@/collage/aspects';
+import { blankCollage, newPlacement } from '@/collage/edits';
 import { CENTRED, cropWindow, nudged, panned } from '@/collage/framing';
-import { canvasSize, cellRects, layOut, wholeOf } from '@/collage/geometry';
-import { ASPECTS, FITS } from '@/collage/model';
+import { gridLayout } from '@/collage/grid';
+import { ASPECTS, BASIC_ASPECTS, FITS } from '@/collage/model';
+import { mirrored, rotated } from '@/collage/orientation';
+import { wholeOf } from '@/collage/rect';
 import { pixelsOf } from '@/collage/renditions';
+import { layOut, placeCells, uprightPicture } from '@/collage/scene';
 import { LONG_EDGES } from '@/collage/settings';
 
-const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
-const GRIDS = upTo(12).flatMap((rows) =>
-  upTo(Math.floor(12 / rows)).map((cols) => ({ rows, cols })),
-);
+import { anyLayout, anyStyle, between, GRIDS, upTo } from '../../support/arbitraries';
 
 const within = (inner, outer) =>
   Object.values(inner).every(Number.isInteger) &&
@@ -20,19 +22,17 @@ const within = (inner, outer) =>
   inner.y + inner.height <= outer.y + outer.height;
 
 function sceneOf({
-  grid = { rows: 1, cols: 1 },
+  layout = 'cell',
   aspect = '1:1',
-  spacingPx = 0,
   longEdge = 3000,
-  framing = CENTRED,
   fit,
+  style,
   size,
+  ...placement
 }) {
-  const cells = Array(grid.rows * grid.cols).fill({ photoId: 'a', framing });
-  return layOut(
-    { collage: { ...grid, aspect, fit, spacingPx, cells }, photos: [{ id: 'a', ...size }] },
-    longEdge,
-  );
+  const collage = blankCollage({ layout, aspect, fit, style }, 0);
+  const cells = collage.cells.map(() => ({ ...newPlacement('a'), ...placement }));
+  return layOut({ collage: { ...collage, cells }, photos: [{ id: 'a', ...size }] }, longEdge);
 }
 
 test.each([
@@ -41,18 +41,29 @@ test.each([
   ['4:5', 2048, 1638, 2048],
   ['4:5', 3000, 2400, 3000],
   ['4:5', 4096, 3277, 4096],
+  ['4:3', 3000, 3000, 2250],
+  ['6x4', 3000, 3000, 2000],
+  ['5x7', 3000, 2143, 3000],
+  ['a4', 3000, 2121, 3000],
+  ['letter-wide', 3000, 3000, 2318],
 ])('%s at %i is %i×%i', (aspect, longEdge, width, height) => {
   expect(canvasSize(aspect, longEdge)).toEqual({ width, height });
 });
 
+test('paper has a resolution', () => {
+  expect([dotsPerInch('a4', 3000), dotsPerInch('6x4', 3000)]).toEqual([257, 500]);
+});
+
 test('in every grid, aspect, size and spacing, gaps are exact, margins half, and cells equal to a pixel', () => {
-  const sizes = ASPECTS.flatMap((aspect) => LONG_EDGES.map((edge) => canvasSize(aspect, edge)));
+  const sizes = BASIC_ASPECTS.flatMap((aspect) =>
+    LONG_EDGES.map((edge) => canvasSize(aspect, edge)),
+  );
   const cases = GRIDS.flatMap((grid) =>
     sizes.flatMap((size) => [0, ...upTo(24)].map((spacingPx) => ({ ...grid, size, spacingPx }))),
   );
   const wrong = cases.filter(({ size, ...layout }) => {
     const { rows, cols, spacingPx: gap } = layout;
-    const cells = cellRects(layout, size);
+    const { cells } = placeCells(gridLayout(layout), wholeOf(size), gap);
     const exact = (cell, next, at, count, start, length) =>
       Math.abs(cell[length] + gap - size[length] / count) < 1 &&
       (at > 0 || cell[start] === Math.floor(gap / 2)) &&
@@ -78,14 +89,13 @@ test.each([
 });
 
 test('any picture stays inside its photo and its cell, undistorted, and the tiles fit in one canvas', () => {
-  const between = (min, max) => double({ min, max, noNaN: true });
   const side = integer({ min: 1, max: 16000 });
   const anything = record({
-    grid: constantFrom(...GRIDS),
+    layout: anyLayout,
     aspect: constantFrom(...ASPECTS),
     fit: constantFrom(...FITS),
     longEdge: constantFrom(...LONG_EDGES),
-    spacingPx: integer({ min: 0, max: 24 }),
+    style: anyStyle,
     size: record({ width: side, height: side }),
     framing: record({ x: between(0, 1), y: between(0, 1), zoom: between(1, 4) }),
   });
@@ -122,4 +132,37 @@ test('a photo pulled to its top edge stays there in a cell of another shape', ()
     width: 1,
     height: 0.25,
   });
+});
+
+test('Show whole letterboxes one cell in Crop, and leaves Fill as it is', () => {
+  const rectIn = (fit) =>
+    sceneOf({ fit, showWhole: true, size: { width: 1600, height: 900 } }).pictures[0].rect;
+  expect([rectIn('crop').height, rectIn('fill').height]).toEqual([1688, 3000]);
+});
+
+test('turning and flipping keep the same part of a photo in a square cell, through all eight states', () => {
+  const states = new Set();
+  let placement = { ...newPlacement('a'), framing: { x: 0.25, y: 0.75, zoom: 3 } };
+  for (const change of [
+    rotated,
+    rotated,
+    rotated,
+    mirrored,
+    rotated,
+    rotated,
+    rotated,
+    mirrored,
+    rotated,
+    rotated,
+  ]) {
+    placement = change(placement);
+    states.add(`${placement.quarterTurns} ${placement.flipped}`);
+    const [picture] = sceneOf({
+      fit: 'crop',
+      size: { width: 1600, height: 900 },
+      ...placement,
+    }).pictures;
+    expect(uprightPicture(picture).region).toEqual({ x: 250, y: 525, width: 300, height: 300 });
+  }
+  expect(states.size).toBe(8);
 });

@@ -1,0 +1,22 @@
+export const settings = {
+  settings: {
+    title: 'Settings',
+    appearance: 'Appearance',
+    highContrast: 'High contrast',
+    newCollages: 'New collages',
+    forNew: 'For new collages',
+    retake: 'Retake quiz',
+    longEdge: 'Export long edge',
+    data: 'Your data',
+    privacy: 'No data leaves this device',
+    about: 'Dozen {{version}} has no account, uploads or tracking',
+    deleteAll: 'Delete all drafts',
+    deleteAllTitle_one: 'Delete {{count}} draft?',
+    deleteAllTitle_other: 'Delete all {{count}} drafts?',
+    deleteAllBody: 'Unsaved work goes too. Your settings and the photos in your gallery stay.',
+    deletedAll: 'All drafts deleted',
+    nothingToDelete: 'There are no drafts to delete',
+    notSaved: 'This setting applies until you close Dozen.',
+    notRead: 'Your settings could not be read, so the defaults apply for now.',
+  },
+} as const;
