@@ -18,6 +18,7 @@ export function createDisk({ full }: { full: boolean }): Pick<Services, 'keyValu
     files: {
       ...files,
       store: (...file) => write(() => files.store(...file)),
+      move: (...file) => write(() => files.move(...file)),
       freeBytes: full ? async () => 0 : files.freeBytes,
     },
   };

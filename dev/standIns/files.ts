@@ -15,12 +15,36 @@ function uriFor(key: Key, blob: Blob): string {
   return uri;
 }
 
+function forget(key: Key): void {
+  evict(uris.get(key.join()) ?? '');
+  uris.delete(key.join());
+}
+
+const rangeOf = (folder: string): IDBKeyRange => IDBKeyRange.bound([folder], [folder, []]);
+
 /** Project folders in IndexedDB, which survives a reload. */
 export const files: Files = {
   async store(uri, ...key) {
     const blob = await blobAt(uri);
     await set(key, blob, table);
     return uriFor(key, blob);
+  },
+
+  async move(uri, ...key) {
+    forget(key);
+    const stored = await files.store(uri, ...key);
+    evict(uri);
+    return stored;
+  },
+
+  async locateAll(folder) {
+    const [found, blobs] = await table('readonly', (store) =>
+      Promise.all([
+        promisifyRequest(store.getAllKeys(rangeOf(folder))),
+        promisifyRequest(store.getAll(rangeOf(folder))),
+      ]),
+    );
+    return new Map((found as Key[]).map((key, index) => [key[1], uriFor(key, blobs[index])]));
   },
 
   async locate(...key) {
@@ -31,15 +55,15 @@ export const files: Files = {
   folders: async () => [...new Set((await keys<Key>(table)).map(([folder]) => folder))],
 
   async list(folder) {
-    const range = IDBKeyRange.bound([folder], [folder, []]);
-    const found = await table('readonly', (store) => promisifyRequest(store.getAllKeys(range)));
+    const found = await table('readonly', (store) =>
+      promisifyRequest(store.getAllKeys(rangeOf(folder))),
+    );
     return (found as Key[]).map(([, name]) => name);
   },
 
   async remove(...key) {
     await del(key, table);
-    evict(uris.get(key.join()) ?? '');
-    uris.delete(key.join());
+    forget(key);
   },
 
   async removeFolder(folder) {

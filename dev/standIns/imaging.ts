@@ -12,7 +12,6 @@ export function createImaging(): Imaging {
   const idle = Array.from({ length: parallel }, hire);
 
   return {
-    parallel,
     clearCache: async () => undefined,
 
     async decode(uri, longEdge) {

@@ -6,5 +6,5 @@ export const createPicker = ({ denied }: { denied: boolean }): Picker => ({
   requestAccess: async () => !denied,
   hasAccess: async () => !denied,
   pick: chooseFromLibrary,
-  interrupted: async () => [],
+  recover: async () => undefined,
 });

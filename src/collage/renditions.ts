@@ -13,6 +13,9 @@ export const MAX_PHOTO_PIXELS = 250e6;
 export const MAX_PHOTO_BYTES = 200e6;
 /** A little over 50 MP, so that what cameras call 50 MP still decodes whole. */
 const MAX_DECODE_PIXELS = 52e6;
+/** Anything larger waits for the export, so that editing never competes with it for memory. */
+const MAX_EDITING_DECODE_PIXELS = 16e6;
+const BYTES_PER_PIXEL = 4;
 /** Phones' GPUs refuse longer textures. */
 const MAX_DRAWN_EDGE = 8192;
 
@@ -42,9 +45,22 @@ function reduced(size: Size, shortEdge: number, maxPixels: number): Size {
 export const previewSize = (size: Size): Size => reduced(size, 1080, 3e6);
 export const thumbSize = (size: Size): Size => reduced(size, 200, 0.25e6);
 
-/** The long edge of an import's one decode. The picker may not know the size. */
-export const importDecodeEdge = (reported: Size | null): number =>
-  reported ? longEdgeOf(previewSize(reported)) : 2160;
+/** The long edge to decode at for a preview. The picker may not know the size. */
+export const previewDecodeEdge = (size: Size | null): number =>
+  size ? longEdgeOf(previewSize(size)) : 2160;
+
+/** What a decoder reads on its way to `longEdge`: the smallest halving that is no smaller. */
+function subsampled(size: Size, longEdge: number): Size {
+  const halvings = Math.max(0, Math.floor(Math.log2(longEdgeOf(size) / longEdge)));
+  const halve = (length: number): number => Math.max(1, Math.floor(length / 2 ** halvings));
+  return { width: halve(size.width), height: halve(size.height) };
+}
+
+/** The bitmaps that one decode holds at its peak: what it reads, and that scaled to `longEdge`. */
+export function decodeBytes(size: Size, longEdge = longEdgeOf(size)): number {
+  const scaled = scalePixels(size, Math.min(1, longEdge / longEdgeOf(size)));
+  return (pixelsOf(subsampled(size, longEdge)) + pixelsOf(scaled)) * BYTES_PER_PIXEL;
+}
 
 /**
  * A photo's upright size. The decoded picture has the last word on proportions; the picker's
@@ -70,6 +86,22 @@ export function tileDecodeEdge({ photo, region, rect }: Picture): number {
     Math.ceil(longEdgeOf(photo) * scale),
     Math.floor(longEdgeOf(photo) / 2 ** halvings),
   );
+}
+
+export const canCutWhileEditing = (picture: Picture): boolean =>
+  pixelsOf(subsampled(picture.photo, tileDecodeEdge(picture))) <= MAX_EDITING_DECODE_PIXELS;
+
+/** A decoder's rounding may leave its result a pixel short. */
+export const hasDetailFor = (picture: Picture, decoded: Size): boolean =>
+  longEdgeOf(decoded) >= tileDecodeEdge(picture) - 1;
+
+/** The long edge of an import's one decode, which also gives the tile of `picture` if it can. */
+export function importDecodeEdge(reported: Size | null, picture?: Picture): number {
+  const preview = previewDecodeEdge(reported);
+  if (!picture || !canCutWhileEditing(picture)) return preview;
+  const tile = tileDecodeEdge(picture);
+  // A tile scaled down from the preview's size would be resampled twice, and come out softer.
+  return tile >= preview ? tile : longEdgeOf(subsampled(picture.photo, preview));
 }
 
 /** A picture's region in the pixels of its decoded photo. */

@@ -1,27 +1,50 @@
-import pLimit from 'p-limit';
+import { Semaphore } from 'async-mutex';
 
-import type { Photo } from '@/collage/model';
+import type { Photo, Size } from '@/collage/model';
+import { clamp } from '@/collage/rect';
+import { decodeBytes } from '@/collage/renditions';
 
-import { withDeadline } from './deadline';
+import { createDeadline } from './deadline';
 import { ensureWhole } from './disk';
 import { ignore } from './failure';
 import type { Decoded, Encoding, Services } from './types';
 
-type Work<T> = (picture: Omit<Decoded, 'release'>) => Promise<T>;
+const BUDGET_BYTES = 100e6;
+export const MAX_AT_ONCE = 4;
 
-/** Every decode goes through here: a bounded number at once, always released, each cut verified. */
+export type DecodedImage = Omit<Decoded, 'release'>;
+
+export interface DecodeRequest {
+  uri: string;
+  /** The file's size in pixels. Without it the cost is unknown, and the decode runs alone. */
+  size: Size | null;
+  longEdge?: number;
+  /** A request that is aborted before its turn rejects without decoding. */
+  signal?: AbortSignal;
+}
+
+type Work<T> = (image: DecodedImage) => Promise<T>;
+
+/**
+ * Every decode goes through here, in order and under one memory budget: small ones run together
+ * and a large one alone. Each is released, and each file cut from it is verified.
+ */
 export interface DecodeQueue {
-  parallel: number;
-  withImage<T>(uri: string, longEdge: number | undefined, work: Work<T>): Promise<T>;
+  withImage<T>(request: DecodeRequest, work: Work<T>): Promise<T>;
 }
 
 export const encodingFor = ({ alpha }: Pick<Photo, 'alpha'>, quality: number): Encoding =>
   alpha ? { format: 'png' } : { format: 'jpeg', quality };
 
-export function createDecodeQueue({ imaging, files }: Services): DecodeQueue {
-  const limit = pLimit(imaging.parallel);
+const costOf = ({ size, longEdge }: DecodeRequest): number =>
+  clamp(size ? decodeBytes(size, longEdge) : Infinity, BUDGET_BYTES / MAX_AT_ONCE, BUDGET_BYTES);
 
-  async function run<T>(uri: string, longEdge: number | undefined, work: Work<T>): Promise<T> {
+export function createDecodeQueue({ imaging, files, system }: Services): DecodeQueue {
+  const budget = new Semaphore(BUDGET_BYTES);
+  const withDeadline = createDeadline(system);
+
+  async function run<T>({ uri, longEdge, signal }: DecodeRequest, work: Work<T>): Promise<T> {
+    if (signal?.aborted) throw new Error('The decode was cancelled');
     const decoded = await imaging.decode(uri, longEdge);
     const cut: Decoded['cut'] = async (region, size, encoding) => {
       const result = await decoded.cut(region, size, encoding);
@@ -41,7 +64,7 @@ export function createDecodeQueue({ imaging, files }: Services): DecodeQueue {
   }
 
   return {
-    parallel: imaging.parallel,
-    withImage: (uri, longEdge, work) => limit(() => withDeadline(run(uri, longEdge, work))),
+    withImage: (request, work) =>
+      budget.runExclusive(() => withDeadline(run(request, work)), costOf(request)),
   };
 }

@@ -7,7 +7,7 @@ import { wholeOf } from '@/collage/rect';
 import { pixelsOf } from '@/collage/renditions';
 import { type Scene } from '@/collage/scene';
 
-import { withDeadline } from './deadline';
+import { createDeadline } from './deadline';
 import type { DecodeQueue } from './decodeQueue';
 import { diagnose, ensureRoom, ensureWhole } from './disk';
 import { Failure, ignore } from './failure';
@@ -46,6 +46,7 @@ export function createExporter(
   decodeQueue: DecodeQueue,
 ): Exporter {
   const inTurn = pLimit(1);
+  const withDeadline = createDeadline(system);
   const usedNames = new Set<string>();
 
   /** A capture is a few pixels too large. It is cropped, since resizing would blur all of it. */
@@ -54,7 +55,7 @@ export function createExporter(
     try {
       await ensureWhole(files, shot.uri, 'jpeg');
       onCaptured();
-      return await decodeQueue.withImage(shot.uri, undefined, async (decoded) => {
+      return await decodeQueue.withImage({ uri: shot.uri, size }, async (decoded) => {
         if (decoded.width < size.width || decoded.height < size.height) {
           throw new Error(`The capture is only ${decoded.width}×${decoded.height}`);
         }

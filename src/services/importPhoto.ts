@@ -1,28 +1,30 @@
 import type { Photo, Size } from '@/collage/model';
-import { wholeOf } from '@/collage/rect';
 import {
   importDecodeEdge,
   MAX_PHOTO_BYTES,
   MAX_PHOTO_PIXELS,
   pixelsOf,
-  previewSize,
   renditionNames,
-  thumbSize,
   uprightSize,
   type Renditions,
 } from '@/collage/renditions';
+import type { Picture } from '@/collage/scene';
 
-import { encodingFor, type DecodeQueue } from './decodeQueue';
+import type { DecodeQueue } from './decodeQueue';
 import { diagnose, ensureRoom } from './disk';
-import { Failure } from './failure';
+import { Failure, ignore, type FailureKind } from './failure';
+import { writePreviews } from './previews';
+import type { Tiles } from './tiles';
 import type { Files, PickedPhoto } from './types';
-
-const PREVIEW_QUALITY = 0.88;
 
 interface ImportJob {
   picked: PickedPhoto;
   id: string;
   folder: string;
+  /** A job that is aborted before its decode starts rejects, and leaves nothing behind. */
+  signal: AbortSignal;
+  /** For a photo whose cell is already known: the same decode then gives the export's tile too. */
+  tile?: { tiles: Tiles; pictureOf(photo: Photo): Picture | undefined };
 }
 
 interface Imported {
@@ -30,18 +32,21 @@ interface Imported {
   uris: Renditions;
 }
 
-/** Refuses what is not worth decoding, and returns the kind of image: "jpeg", "png" and so on. */
-async function validatePick(files: Files, picked: PickedPhoto): Promise<string> {
-  const kind = /^image\/(\w+)/.exec(picked.mimeType ?? '')?.[1];
-  if (!kind) throw new Failure('notAPhoto');
+/** Refuses what is not worth decoding. */
+async function validatePick(files: Files, picked: PickedPhoto): Promise<void> {
+  if (!picked.mimeType?.startsWith('image/')) throw new Failure('notAPhoto');
   const bytes = await files.size(picked.uri);
   if (bytes === 0) throw new Failure('emptyFile');
   if (bytes > MAX_PHOTO_BYTES || (picked.size && pixelsOf(picked.size) > MAX_PHOTO_PIXELS)) {
     throw new Failure('tooLarge');
   }
+  // The file is only moved, but expo-image keeps a copy of what it decodes until the next tidy.
   await ensureRoom(files, bytes);
-  return kind;
 }
+
+/** The picked file's own where it has one, because iOS picks the decoder of a raw file by it. */
+const extensionOf = ({ uri, mimeType }: PickedPhoto): string =>
+  (/\.(\w+)$/.exec(uri) ?? /\/(\w+)/.exec(mimeType ?? ''))?.[1] ?? 'jpeg';
 
 /** By its first bytes, since a transparent PNG may well be called a JPEG. */
 async function isJpeg(files: Files, uri: string): Promise<boolean> {
@@ -56,53 +61,38 @@ async function isJpeg(files: Files, uri: string): Promise<boolean> {
 export async function importPhoto(
   files: Files,
   decodeQueue: DecodeQueue,
-  { picked, id, folder }: ImportJob,
+  { picked, id, folder, signal, tile }: ImportJob,
 ): Promise<Imported> {
+  const { uri, size } = picked;
   const heic = /^image\/hei[cf]/.test(picked.mimeType ?? '');
-  const cached = [picked.uri];
-  const stored: string[] = [];
-  const store = (uri: string, name: string): Promise<string> => {
-    stored.push(name);
-    return files.store(uri, folder, name);
-  };
+  let likelyCause: FailureKind = heic ? 'heic' : 'notAPhoto';
+  let written: string[] = [];
 
   try {
-    const copyName = `${id}.${await validatePick(files, picked)}`;
-    const alpha = !heic && !(await isJpeg(files, picked.uri));
-    const made = await decodeQueue.withImage(
-      picked.uri,
-      importDecodeEdge(picked.size),
-      async (decoded) => {
-        const reduce = async (size: Size): Promise<string> => {
-          const uri = await decoded.cut(
-            wholeOf(decoded),
-            size,
-            encodingFor({ alpha }, PREVIEW_QUALITY),
-          );
-          cached.push(uri);
-          return uri;
-        };
-        return {
-          size: uprightSize(picked.size, decoded),
-          preview: await reduce(previewSize(decoded)),
-          thumb: await reduce(thumbSize(decoded)),
-        };
-      },
-    );
-    const photo = { id, sourceUri: picked.uri, copyName, ...made.size, alpha };
-    const names = renditionNames(photo);
-    const uris = {
-      copy: await store(picked.uri, names.copy),
-      preview: await store(made.preview, names.preview),
-      thumb: await store(made.thumb, names.thumb),
-    };
-    return { photo, uris };
+    await validatePick(files, picked);
+    const copyName = `${id}.${extensionOf(picked)}`;
+    const alpha = !heic && !(await isJpeg(files, uri));
+    const photoOf = (upright: Size): Photo => ({ id, sourceUri: uri, copyName, ...upright, alpha });
+    const longEdge = importDecodeEdge(size, size ? tile?.pictureOf(photoOf(size)) : undefined);
+
+    const made = await decodeQueue.withImage({ uri, size, longEdge, signal }, async (image) => {
+      const photo = photoOf(uprightSize(size, image));
+      likelyCause = 'unknown';
+      written = Object.values(renditionNames(photo));
+      const previews = await writePreviews(files, folder, photo, image);
+      const picture = tile?.pictureOf(photo);
+      // A tile that fails here is tried again, and reported, by the export.
+      if (picture) await tile?.tiles.cutFrom(image, picture).catch(ignore);
+      return { photo, previews };
+    });
+    const copy = await files.move(uri, folder, copyName);
+    return { photo: made.photo, uris: { copy, ...made.previews } };
   } catch (error) {
-    const undecodable = heic ? 'heic' : 'notAPhoto';
-    const failure = await diagnose(files, error, stored.length > 0 ? 'unknown' : undecodable);
-    await Promise.allSettled(stored.map((name) => files.remove(folder, name)));
+    const failure = await diagnose(files, error, likelyCause);
+    await Promise.allSettled([
+      files.discard(uri),
+      ...written.map((name) => files.remove(folder, name)),
+    ]);
     throw failure;
-  } finally {
-    await Promise.allSettled(cached.map((uri) => files.discard(uri)));
   }
 }

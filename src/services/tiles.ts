@@ -1,15 +1,15 @@
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 
-import { pixelsOf, tileDecodeEdge, tileRegion } from '@/collage/renditions';
+import { hasDetailFor, pixelsOf, tileDecodeEdge, tileRegion } from '@/collage/renditions';
 import { uprightPicture, type Picture } from '@/collage/scene';
 
-import { encodingFor, type DecodeQueue } from './decodeQueue';
+import { encodingFor, MAX_AT_ONCE, type DecodedImage, type DecodeQueue } from './decodeQueue';
 import { diagnose } from './disk';
 import { Failure, ignore } from './failure';
 import type { Files } from './types';
 
-const TILE_QUALITY = 0.96;
+const TILE_QUALITY = 1;
 /** Two of the largest canvases: the collage as it is, and as it was an edit ago. */
 const CACHE_PIXELS = 2 * 4096 ** 2;
 
@@ -21,6 +21,8 @@ export interface Tiles {
     signal: AbortSignal,
     onProgress?: (done: number) => void,
   ): Promise<Map<number, string>>;
+  /** Cuts and remembers a tile from a photo that is decoded anyway, if that has detail enough. */
+  cutFrom(image: DecodedImage, picture: Picture): Promise<void>;
   /** Resolves when no tile is being cut. */
   settled(): Promise<unknown>;
 }
@@ -35,19 +37,23 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
     dispose: (uri) => void files.discard(uri).catch(ignore),
   });
 
+  async function write(image: DecodedImage, picture: Picture): Promise<string> {
+    const { photo, rect } = picture;
+    const uri = await image.cut(tileRegion(picture, image), rect, encodingFor(photo, TILE_QUALITY));
+    ready.set(keyOf(picture), uri, { size: pixelsOf(rect) });
+    return uri;
+  }
+
   async function make(picture: Picture): Promise<string> {
-    const { cell, photo, rect } = picture;
+    const { cell, photo } = picture;
     const copy = await files.locate(folder, photo.copyName);
     if (!copy) throw new Failure('photoMissing', { cell });
     const known = ready.get(keyOf(picture));
     // The system may empty the cache at any time.
     if (known && (await files.size(known)) > 0) return known;
     try {
-      const uri = await decodeQueue.withImage(copy, tileDecodeEdge(picture), (decoded) =>
-        decoded.cut(tileRegion(picture, decoded), rect, encodingFor(photo, TILE_QUALITY)),
-      );
-      ready.set(keyOf(picture), uri, { size: pixelsOf(rect) });
-      return uri;
+      const request = { uri: copy, size: photo, longEdge: tileDecodeEdge(picture) };
+      return await decodeQueue.withImage(request, (image) => write(image, picture));
     } catch (cause) {
       throw new Failure((await diagnose(files, cause, 'photoUnreadable')).kind, { cause, cell });
     }
@@ -63,7 +69,8 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
   return {
     async cut(pictures, signal, onProgress) {
       const tiles = new Map<number, string>();
-      const limit = pLimit(decodeQueue.parallel);
+      // Callers share a tile in progress, so one that is queued cannot be called off. The rest wait here.
+      const limit = pLimit(MAX_AT_ONCE);
       try {
         await limit.map(pictures, async (picture) => {
           if (signal.aborted) return;
@@ -75,6 +82,11 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
       }
       return tiles;
     },
+
+    async cutFrom(image, picture) {
+      if (hasDetailFor(picture, image)) await write(image, uprightPicture(picture));
+    },
+
     settled: () => Promise.allSettled([...cutting.values()]),
   };
 }

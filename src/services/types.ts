@@ -14,8 +14,12 @@ export interface KeyValue {
 export interface Files {
   /** Copies a file into a folder under a name not used before, and returns its URI there. */
   store(uri: string, folder: string, name: string): Promise<string>;
+  /** As `store`, but it takes a cached file out of the cache, and replaces one of that name. */
+  move(uri: string, folder: string, name: string): Promise<string>;
   /** Where a stored file is today, or null if it is gone. */
   locate(folder: string, name: string): Promise<string | null>;
+  /** Where each of a folder's files is today, by name, from one listing. */
+  locateAll(folder: string): Promise<Map<string, string>>;
   folders(): Promise<string[]>;
   list(folder: string): Promise<string[]>;
   remove(folder: string, name: string): Promise<void>;
@@ -42,10 +46,10 @@ export interface PickedPhoto {
 export interface Picker {
   requestAccess(): Promise<boolean>;
   hasAccess(): Promise<boolean>;
-  /** In the order of picking; empty when cancelled. */
+  /** In the order of picking; empty when cancelled. It may reload the app, so write unsaved work first. */
   pick(limit: number): Promise<PickedPhoto[]>;
-  /** A pick that finished while the system had the app closed. Handed over once. */
-  interrupted(): Promise<PickedPhoto[]>;
+  /** For every mount of the app: reloads it if a pick from an earlier mount can no longer answer. */
+  recover(): Promise<void>;
 }
 
 export type Encoding = { format: 'png' } | { format: 'jpeg'; quality: number };
@@ -58,8 +62,6 @@ export interface Decoded extends Size {
 }
 
 export interface Imaging {
-  /** How many pictures may be decoded at once. */
-  parallel: number;
   /** `longEdge` is the most detail the caller needs. Without it the picture is decoded whole. */
   decode(uri: string, longEdge?: number): Promise<Decoded>;
   clearCache(): Promise<void>;
@@ -92,6 +94,8 @@ export interface System {
   focus(view: View): void;
   /** Takes over the system's Back, the latest caller first, until the returned function is called. */
   onBack(handler: () => void): () => void;
+  /** Reports the app coming to the front or leaving it, until the returned function is called. */
+  onAppState(listener: (active: boolean) => void): () => void;
   applyTheme(scheme: 'light' | 'dark', background: string): void;
 }
 

@@ -44,6 +44,14 @@ export function mount(disk) {
     },
     files: {
       store: async (uri, folder, name) => copy(uri, at(folder, name)),
+      async move(uri, folder, name) {
+        disk.files.delete(at(folder, name));
+        copy(uri, at(folder, name));
+        if (uri.startsWith('cache/')) disk.files.delete(uri);
+        return at(folder, name);
+      },
+      locateAll: async (folder) =>
+        new Map(pathsUnder(disk, at(folder)).map((uri) => [uri.split('/')[2], uri])),
       locate: async (folder, name) => (disk.files.has(at(folder, name)) ? at(folder, name) : null),
       folders: async () => [
         ...new Set(pathsUnder(disk, disk.root).map((uri) => uri.split('/')[1])),
@@ -62,7 +70,7 @@ export function mount(disk) {
   };
 }
 
-const NEEDS_ROOM = ['set', 'store', 'label'];
+const NEEDS_ROOM = ['set', 'store', 'move', 'label'];
 
 /**
  * Mounts a disk that goes wrong from call number `fault.at` on: after a crash no call works, and

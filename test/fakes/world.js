@@ -9,16 +9,16 @@ const PRESET = { layout: gridLayout({ rows: 2, cols: 2 }), aspect: '1:1', fit: '
 
 /** The app's real logic over fake services. Making another on the same disk is a restart. */
 export function createWorld(disk = createDisk(), mounted = mount(disk)) {
+  const appStateListeners = new Set();
   const services = {
     ...mounted,
     picker: {
       requestAccess: jest.fn(async () => true),
       hasAccess: jest.fn(async () => true),
       pick: jest.fn(async () => []),
-      interrupted: jest.fn(async () => []),
+      recover: jest.fn(async () => {}),
     },
     imaging: {
-      parallel: 1,
       clearCache: jest.fn(async () => {}),
       decode: jest.fn(async (uri) => {
         const { size } = disk.files.get(uri);
@@ -39,6 +39,10 @@ export function createWorld(disk = createDisk(), mounted = mount(disk)) {
       newId: () => `id-${++disk.serial}`,
       now: jest.fn(() => new Date(2027, 0, 7, 9, 5, ++disk.serial)),
       onBack: () => () => {},
+      onAppState(listener) {
+        appStateListeners.add(listener);
+        return () => appStateListeners.delete(listener);
+      },
       ...Object.fromEntries(
         ['pulse', 'announce', 'focus', 'applyTheme'].map((name) => [name, jest.fn()]),
       ),
@@ -62,6 +66,7 @@ export function createWorld(disk = createDisk(), mounted = mount(disk)) {
   return {
     ...runtime,
     services,
+    setAppActive: (active) => appStateListeners.forEach((listener) => listener(active)),
     disk,
     picked,
     edit,

@@ -13,6 +13,9 @@ const folderAt = (...path: string[]): Directory => new Directory(Paths.document,
 
 const entriesOf = (folder: Directory): (File | Directory)[] => (folder.exists ? folder.list() : []);
 
+/** Android's picker can hand over the gallery's own URI, and that photo is not ours to take. */
+const isCached = (uri: string): boolean => uri.startsWith(Paths.cache.uri);
+
 function erase(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
@@ -28,6 +31,15 @@ export const files: Files = {
     await new File(uri).copy(target);
     return target.uri;
   },
+
+  async move(uri, folder, name) {
+    const target = newFile(folderAt(folder), name);
+    await new File(uri)[isCached(uri) ? 'move' : 'copy'](target, { overwrite: true });
+    return target.uri;
+  },
+
+  locateAll: async (folder) =>
+    new Map(entriesOf(folderAt(folder)).map(({ name, uri }) => [name, uri])),
 
   async locate(folder, name) {
     const file = new File(folderAt(folder), name);
@@ -47,8 +59,7 @@ export const files: Files = {
   },
 
   async discard(uri) {
-    // Android's picker can hand over the gallery's own URI, and that photo is not ours to delete.
-    if (uri.startsWith(Paths.cache.uri)) erase(new File(uri));
+    if (isCached(uri)) erase(new File(uri));
   },
 
   async clearCache() {

@@ -73,9 +73,6 @@ function isStill(image: ImageRef): boolean {
 }
 
 export const imaging: Imaging = {
-  // Android frees a bitmap's pixels only when it collects garbage.
-  parallel: 1,
-
   async decode(uri, longEdge) {
     if (longEdge !== undefined) {
       // The manipulator always decodes in full, so expo-image decodes for it. The bound is square

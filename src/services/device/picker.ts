@@ -1,6 +1,6 @@
+import { reloadAppAsync } from 'expo';
 import {
   getMediaLibraryPermissionsAsync,
-  getPendingResultAsync,
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
   type ImagePickerAsset,
@@ -23,25 +23,37 @@ const toPicked = ({
   size: width > 0 && height > 0 ? { width, height } : null,
 });
 
+let picksPending = 0;
+
 export const picker: Picker = {
   // Limited access is reported as granted; the system then decides what the picker offers.
   requestAccess: async () => (await requestMediaLibraryPermissionsAsync()).granted,
   hasAccess: async () => (await getMediaLibraryPermissionsAsync()).granted,
 
   async pick(limit) {
-    const { assets } = await launchImageLibraryAsync({
-      mediaTypes: ['images'],
-      allowsMultipleSelection: true,
-      selectionLimit: limit,
-      orderedSelection: true,
-      // Anything less makes Android decode each photo at full size and encode it again.
-      quality: 1,
-    });
-    return assets?.map(toPicked) ?? [];
+    picksPending += 1;
+    try {
+      const { assets } = await launchImageLibraryAsync({
+        mediaTypes: ['images'],
+        allowsMultipleSelection: true,
+        selectionLimit: limit,
+        orderedSelection: true,
+        // Anything less makes Android decode each photo at full size and encode it again.
+        quality: 1,
+      });
+      return assets?.map(toPicked) ?? [];
+    } catch (error) {
+      // Once Android has recreated the activity, every pick fails like this until a reload.
+      if (String(error).includes('unregistered ActivityResultLauncher')) await reloadAppAsync();
+      throw error;
+    } finally {
+      picksPending -= 1;
+    }
   },
 
-  async interrupted() {
-    const result = await getPendingResultAsync();
-    return result && 'assets' in result && result.assets ? result.assets.map(toPicked) : [];
+  // If Android destroys the activity under an open picker, that pick never settles, and
+  // expo-image-picker answers every later one with "cancelled".
+  async recover() {
+    if (picksPending > 0) await reloadAppAsync();
   },
 };

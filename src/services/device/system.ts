@@ -2,10 +2,34 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { AccessibilityInfo, Appearance, BackHandler, Linking, Platform, Share } from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance,
+  AppState,
+  BackHandler,
+  Linking,
+  Platform,
+  Share,
+} from 'react-native';
 
 import { ignore } from '../failure';
 import type { System } from '../types';
+
+/** Commands run before mounts, so an event sent at once can reach a view that is not there yet. */
+const FOCUS_DELAY_MS = 100;
+
+let sharing = false;
+
+/** React Native's Share drops the file here, and expo-sharing throws while its sheet is open. */
+async function shareOnAndroid(uri: string): Promise<void> {
+  if (sharing) return;
+  sharing = true;
+  try {
+    await shareAsync(uri, { mimeType: 'image/jpeg' });
+  } finally {
+    sharing = false;
+  }
+}
 
 export const system: System = {
   newId: () => randomUUID(),
@@ -13,12 +37,20 @@ export const system: System = {
   pulse: () => void impactAsync(ImpactFeedbackStyle.Medium).catch(ignore),
   openSettings: () => Linking.openSettings(),
   announce: (text) => AccessibilityInfo.announceForAccessibility(text),
-  focus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  focus: (view) =>
+    void setTimeout(() => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'), FOCUS_DELAY_MS),
 
   async share(uri) {
-    // React Native's Share drops the file on Android.
-    if (Platform.OS === 'android') await shareAsync(uri, { mimeType: 'image/jpeg' });
+    if (Platform.OS === 'android') await shareOnAndroid(uri);
+    // Unguarded, because it never settles if an activity such as Print is chosen and then cancelled.
     else await Share.share({ url: uri });
+  },
+
+  onAppState(listener) {
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active'),
+    );
+    return () => subscription.remove();
   },
 
   onBack(handler) {

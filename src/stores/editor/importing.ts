@@ -1,5 +1,3 @@
-import pLimit from 'p-limit';
-
 import { fillSlot, importLimit, reserveSlots, purgeSlot } from '@/collage/workspace';
 import { t } from '@/i18n';
 import { diagnose } from '@/services/disk';
@@ -35,15 +33,14 @@ export function createImporting(
   { notify, beforePicker, closed }: ImportDeps,
 ): Importing {
   const { getState, setState } = store;
-  const limit = pLimit(1);
 
   async function importOne(picked: PickedPhoto, id: string): Promise<Failure | null> {
     try {
-      if (closed.aborted) throw new Error('The editor has closed');
       const { photo, uris } = await importPhoto(files, decodeQueue, {
         picked,
         id,
         folder: getState().project.id,
+        signal: closed,
       });
       setState((state) => ({
         workspace: fillSlot(state.workspace, photo),
@@ -100,16 +97,14 @@ export function createImporting(
         );
       }
 
-      // The first photo has the machine to itself, so that there is soon something to place.
-      limit.concurrency = 1;
-      const results = await limit.map(jobs, async ({ picked, id }, index): Promise<Skipped[]> => {
-        const failure = await importOne(picked, id);
-        // One more than can decode, so that copying one photo's files overlaps decoding the next.
-        limit.concurrency = decodeQueue.parallel + 1;
-        return failure
-          ? [{ name: picked.name ?? t('importing.unnamedFile', { photo: index + 1 }), failure }]
-          : [];
-      });
+      const results = await Promise.all(
+        jobs.map(async ({ picked, id }, index): Promise<Skipped[]> => {
+          const failure = await importOne(picked, id);
+          return failure
+            ? [{ name: picked.name ?? t('importing.unnamedFile', { photo: index + 1 }), failure }]
+            : [];
+        }),
+      );
       if (closed.aborted) return [];
       const skipped = results.flat();
       const count = jobs.length - skipped.length;

@@ -35,14 +35,3 @@ export async function openStored(
   );
   return { project, saved, uris: Object.fromEntries(located) };
 }
-
-/**
- * The project whose picker was open when Android closed the app, with what was picked. It is the
- * newest recovery record, since one is written just before the picker opens.
- */
-export async function openInterrupted(runtime: Runtime): Promise<SessionInit | null> {
-  const picked = await runtime.picker.interrupted();
-  if (picked.length === 0) return null;
-  const [latest] = (await runtime.storage.list()).recoveries;
-  return latest ? { ...(await openStored(runtime, latest.project, latest.saved)), picked } : null;
-}

@@ -7,13 +7,13 @@ import { createDecodeQueue } from '@/services/decodeQueue';
 import { createCapture } from '@/services/device/capture';
 import { files } from '@/services/device/files';
 import { imaging } from '@/services/device/imaging';
+import { system } from '@/services/device/system';
 
 import { phone, writePicture } from '../../fakes/phone/state';
 
 const reduce = (picture, size, encoding = { format: 'jpeg', quality: 0.9 }) =>
-  createDecodeQueue({ imaging, files }).withImage(
-    writePicture('ImagePicker', picture),
-    1440,
+  createDecodeQueue({ imaging, files, system }).withImage(
+    { uri: writePicture('ImagePicker', picture), size: picture, longEdge: 1440 },
     (decoded) => decoded.cut(wholeOf(decoded), size, encoding),
   );
 

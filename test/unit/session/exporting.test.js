@@ -1,5 +1,3 @@
-import { AppState } from 'react-native';
-
 import { changeLayout, changeStyle, reframe } from '@/collage/edits';
 import { layOut } from '@/collage/scene';
 import { contentOf } from '@/collage/workspace';
@@ -117,10 +115,10 @@ test.each([
 test('a capture that hangs fails after a minute in the foreground', async () => {
   world.capture.take.mockReturnValue(new Promise(() => {}));
   void start();
-  AppState.currentState = 'background';
+  world.setAppActive(false);
   await jest.advanceTimersByTimeAsync(300_000);
   expect(failure()).toBeUndefined();
-  AppState.currentState = 'active';
+  world.setAppActive(true);
   await jest.advanceTimersByTimeAsync(60_000);
   expect(failure()).toMatch(/^This took too long/);
 });

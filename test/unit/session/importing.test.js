@@ -11,11 +11,11 @@ afterEach(() => session.close());
 
 const strip = () => stripOf(session.state().workspace);
 
-test('placeholders appear at once, and each photo is decoded once, bounded, one at a time', async () => {
+test('placeholders appear at once, and each photo is decoded once, bounded, four at a time', async () => {
   let open = 0;
   const decode = world.imaging.decode.getMockImplementation();
   world.imaging.decode.mockImplementation(async (uri) => {
-    expect(++open).toBe(1);
+    expect(++open).toBeLessThanOrEqual(4);
     return { ...(await decode(uri)), release: () => open-- };
   });
   const picked = world.picked(12);
