@@ -1,48 +1,77 @@
-import { gridLayout } from '../grid';
 import type { Layout, Size } from '../model';
-import { balancedCandidates, byCost, featureCandidates, gridCandidates } from './candidates';
-import { featuresFirst, likeness, mean, type Candidate } from './rating';
+import { balancedCandidates, featureCandidates, gridCandidate, isFirstLarge } from './candidates';
+import { likeness } from './measures';
+import { byCost, type Candidate, type Structure } from './rating';
 
 export interface Suggestion {
   layout: Layout;
-  kind: 'best' | 'feature' | 'grid' | 'rows' | 'columns' | 'mosaic';
+  kind: 'best' | 'feature' | Structure;
 }
 
 const MAX_SUGGESTIONS = 6;
 /** Layouts more alike than this cannot be told apart as thumbnails. */
-const MAX_LIKENESS = 0.72;
-/** How much more of each photo than the best layout an optional one may crop. */
-const MAX_EXTRA_CROP = 0.2;
+const TWIN_LIKENESS = 0.8;
+/** A best layout whose first photo is this much larger than the rest already features it. */
+const LARGE_LEAD = 1.5;
 
-const ranked = (photos: readonly Size[], canvas: Size): Candidate[] =>
-  gridCandidates(photos, canvas).concat(balancedCandidates(photos, canvas)).sort(byCost);
+/** What it takes to be offered beside the best layout, the feature and the grid. */
+const MAX_EXTRA_LIKENESS = 0.7;
+const MAX_EXTRA_MISFIT = 0.52;
+const maxCropOverBest = (count: number): number => 0.1 + 0.5 / count;
+const EXTRA_STRUCTURES: readonly Structure[] = ['rows', 'columns', 'mosaic'];
+
+const differs = (candidate: Candidate, others: readonly Candidate[], limit: number): boolean =>
+  !others.includes(candidate) &&
+  others.every((other) => likeness(candidate.cells, other.cells) <= limit);
+
+/** A near twin of the equal grid is never the best, since the grid is always offered. */
+function rank(
+  photos: readonly Size[],
+  canvas: Size,
+): { best?: Candidate; grid?: Candidate; balanced: Candidate[] } {
+  const grid = gridCandidate(photos, canvas);
+  const balanced = balancedCandidates(photos, canvas)
+    .concat(grid ?? [])
+    .sort(byCost);
+  const best = balanced.find((one) => !grid || one === grid || differs(one, [grid], TWIN_LIKENESS));
+  return { best, grid, balanced };
+}
 
 /** The first suggestion, without the work of finding the others. */
 export const bestLayout = (photos: readonly Size[], canvas: Size): Layout =>
-  ranked(photos, canvas)[0]?.layout ?? gridLayout({ rows: photos.length, cols: 1 });
+  rank(photos, canvas).best?.layout ?? 'cell';
 
 /** Up to six layouts for 1 to 12 photos, whose sizes are as seen. Photo i goes in cell i. */
 export function suggestLayouts(photos: readonly Size[], canvas: Size): Suggestion[] {
-  const balanced = ranked(photos, canvas);
-  const [best] = balanced;
-  if (!best) return [{ layout: bestLayout(photos, canvas), kind: 'best' }];
+  const { best, grid, balanced } = rank(photos, canvas);
+  if (!best) return [{ layout: 'cell', kind: 'best' }];
   const features = featureCandidates(photos, canvas);
-  const chosen = [best];
-  const isNew = (candidate: Candidate): boolean =>
-    chosen.every((other) => likeness(candidate, other) <= MAX_LIKENESS);
+  const chosen = grid && best.structure !== 'grid' ? [best, grid] : [best];
 
-  const feature = features.find(isNew) ?? features[0];
-  if (feature && !featuresFirst(best)) chosen.push(feature);
-  const grid = balanced.find(({ structure }) => structure === 'grid');
-  if (grid && grid !== best) chosen.push(grid);
-  for (const candidate of balanced.concat(features).sort(byCost)) {
-    if (chosen.length === MAX_SUGGESTIONS) break;
-    if (mean(candidate.crops) <= mean(best.crops) + MAX_EXTRA_CROP && isNew(candidate))
-      chosen.push(candidate);
-  }
-  return chosen.map((candidate) => ({
-    layout: candidate.layout,
-    kind:
-      candidate === best ? 'best' : features.includes(candidate) ? 'feature' : candidate.structure,
-  }));
+  const isGoodExtra = (candidate: Candidate): boolean =>
+    chosen.length < MAX_SUGGESTIONS &&
+    candidate.meanCrop <= best.meanCrop + maxCropOverBest(photos.length) &&
+    candidate.misfit <= MAX_EXTRA_MISFIT &&
+    differs(candidate, chosen, MAX_EXTRA_LIKENESS);
+  const addOneOf = (candidates: readonly Candidate[]): void => {
+    const extra = candidates.find(isGoodExtra);
+    if (extra) chosen.push(extra);
+  };
+
+  const needsFeature = !isFirstLarge(best.cells, LARGE_LEAD);
+  const feature =
+    features.find(isGoodExtra) ??
+    features.find((candidate) => needsFeature && differs(candidate, chosen, TWIN_LIKENESS));
+  if (feature) chosen.splice(1, 0, feature);
+  EXTRA_STRUCTURES.filter((structure) => structure !== best.structure).forEach((structure) =>
+    addOneOf(balanced.filter((candidate) => candidate.structure === structure)),
+  );
+  addOneOf(features);
+  balanced.forEach((candidate) => addOneOf([candidate]));
+
+  const kindOf = (candidate: Candidate): Suggestion['kind'] => {
+    if (candidate === best) return 'best';
+    return features.includes(candidate) ? 'feature' : candidate.structure;
+  };
+  return chosen.map((candidate) => ({ layout: candidate.layout, kind: kindOf(candidate) }));
 }

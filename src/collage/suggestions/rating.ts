@@ -1,103 +1,76 @@
 import { equalGridOf } from '../grid';
-import { cellAreas, sum, thinnestOf } from '../layout';
-import type { Layout, Rect, Size } from '../model';
-import { scaleRect, wholeOf } from '../rect';
-import { UNITS } from './weights';
+import { sum } from '../layout';
+import type { Layout, Rect } from '../model';
+import { areaOf, cropOf } from './measures';
+import { UNEVEN_COST } from './search';
+import type { Arrangement } from './stretch';
+import type { Target } from './targets';
 
 export type Structure = 'grid' | 'rows' | 'columns' | 'mosaic';
 
-export interface Candidate {
-  layout: Layout;
+export interface Candidate extends Arrangement {
   structure: Structure;
-  /** On a canvas of 1 by 1. */
-  cells: Rect[];
-  /** The share of each photo that its cell cuts off. */
-  crops: number[];
-  /** The mean crop, plus the crop that it would be worth to be rid of its other faults. */
+  meanCrop: number;
+  /** The worst crop of a target's shape, which allows for a panorama losing its ends. */
+  misfit: number;
+  /** The mean crop, plus for each other fault the crop that would be as bad. */
   cost: number;
 }
-
-/** Of the mean cell's area. */
-const MIN_AREA = 0.42;
-/** Of the canvas's width and height. */
-const MIN_THICKNESS = 0.1;
-/** A featured photo's area over that of the next largest, and over the mean of the others. */
-const FEATURE_LEAD = 1.8;
-const FEATURE_MIN_AREA = 0.24;
 
 const STRUCTURE_COST: Record<Structure, number> = {
   grid: 0,
   rows: 0.03,
-  columns: 0.03,
-  mosaic: 0.05,
+  columns: 0.035,
+  mosaic: 0.04,
 };
-const IMBALANCE_COST = 0.25;
-const EDGE_COST = 0.04;
-const CLIMB_COST = 0.02;
-
-const FRAME = wholeOf({ width: UNITS, height: UNITS });
-
-export const mean = (values: readonly number[]): number => sum(values) / values.length;
-export const aspectOf = (size: Size): number => size.width / size.height;
-const areaOf = (size: Size): number => size.width * size.height;
+const WORST_CROP_COST = 0.25;
+const LINE_COST = 0.05;
+const CLIMB_COST = 0.055;
+/** For area over the first cell's: if one photo has to be larger, it should be the first. */
+const LATE_LARGE_COST = 0.05;
 
 const depthOf = (layout: Layout): number =>
-  layout === 'cell' ? 0 : 1 + Math.max(...layout.parts.map(depthOf));
+  layout === 'cell' ? 0 : 1 + layout.parts.reduce((most, part) => Math.max(most, depthOf(part)), 0);
 
 function structureOf(layout: Layout): Structure {
-  if (layout === 'cell' || equalGridOf(layout)) return 'grid';
   if (depthOf(layout) > 2) return 'mosaic';
+  if (layout === 'cell' || equalGridOf(layout)) return 'grid';
   return layout.direction === 'column' ? 'rows' : 'columns';
 }
 
-/** How many lines the dividers lie on, for each divider. It is least in a grid. */
-const edgesPerCell = (cells: Rect[]): number =>
-  (new Set(cells.map((cell) => cell.x)).size + new Set(cells.map((cell) => cell.y)).size) /
-  cells.length;
+/** How many lines the cells start on. The better they line up, the fewer. */
+const countLines = (cells: readonly Rect[]): number =>
+  new Set(cells.map((cell) => cell.x)).size + new Set(cells.map((cell) => cell.y)).size;
 
-/** How far the eye goes back up the canvas to see the photos in order. */
-const climbOf = (cells: Rect[]): number =>
+/** How far the eye has to go back up the canvas to see the photos in order. */
+const climbOf = (cells: readonly Rect[]): number =>
   sum(cells.map((cell, index) => Math.max(0, cell.y - (cells[index + 1] ?? cell).y)));
 
-export function rate(layout: Layout, photos: { aspect: number; share: number }[]): Candidate {
-  const cells = cellAreas(layout, FRAME).map((cell) => scaleRect(cell, 1 / UNITS));
-  const structure = structureOf(layout);
-  const crops = photos.map((photo, index) => {
-    const stretch = aspectOf(cells[index] ?? FRAME) / photo.aspect;
-    return 1 - Math.min(stretch, 1 / stretch);
+export function rate({ layout, cells }: Arrangement, targets: readonly Target[]): Candidate {
+  let meanCrop = 0;
+  let worstCrop = 0;
+  let misfit = 0;
+  let meanScale = 0;
+  targets.forEach((target, index) => {
+    const cell = cells[index];
+    if (!cell) return;
+    const crop = cropOf(target.photoAspect, cell);
+    meanCrop += crop / cells.length;
+    worstCrop = Math.max(worstCrop, crop);
+    misfit = Math.max(misfit, cropOf(target.aspect, cell));
+    meanScale += areaOf(cell) ** 2 / target.area;
   });
-  const imbalance = sum(
-    photos.map(
-      (photo, index) => photo.share * Math.log(photo.share / areaOf(cells[index] ?? FRAME)),
-    ),
-  );
+  const structure = structureOf(layout);
+  const areas = cells.map(areaOf);
   const cost =
-    mean(crops) +
+    meanCrop +
     STRUCTURE_COST[structure] +
-    IMBALANCE_COST * imbalance +
-    EDGE_COST * edgesPerCell(cells) +
-    CLIMB_COST * climbOf(cells);
-  return { layout, structure, cells, crops, cost };
+    WORST_CROP_COST * worstCrop +
+    UNEVEN_COST * (meanScale - 1) +
+    (LINE_COST * countLines(cells)) / cells.length +
+    CLIMB_COST * climbOf(cells) +
+    LATE_LARGE_COST * (Math.max(...areas) - (areas[0] ?? 0));
+  return { layout, cells, structure, meanCrop, misfit, cost };
 }
 
-export const isRoomy = ({ cells }: Candidate, share: number): boolean =>
-  thinnestOf(cells) >= MIN_THICKNESS && cells.every((cell) => areaOf(cell) >= MIN_AREA * share);
-
-export function featuresFirst({ cells }: Candidate): boolean {
-  const [first = 0, ...others] = cells.map(areaOf);
-  return first >= Math.max(FEATURE_MIN_AREA, FEATURE_LEAD * Math.max(...others));
-}
-
-/** Intersection over union. */
-function overlap(a: Rect, b: Rect): number {
-  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-  if (width <= 0) return 0;
-  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
-  return height <= 0 ? 0 : (width * height) / (areaOf(a) + areaOf(b) - width * height);
-}
-
-/** 1 when two layouts have the same cells, whichever photos are in them. */
-export const likeness = (a: Candidate, b: Candidate): number =>
-  sum(
-    a.cells.map((cell) => areaOf(cell) * Math.max(...b.cells.map((other) => overlap(cell, other)))),
-  );
+export const byCost = (a: Candidate, b: Candidate): number => a.cost - b.cost;
