@@ -90,6 +90,22 @@ test('drafts stay out of Android backups and transfers', () => {
   );
 });
 
+test('Android keeps its activity through a change of settings, has a large heap and is not mirrored', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const handled = /android:configChanges="(.*?)"/.exec(manifest)[1].split('|');
+  for (const change of [
+    'density',
+    'fontScale',
+    'fontWeightAdjustment',
+    'layoutDirection',
+    'locale',
+    'uiMode',
+  ])
+    assert.ok(handled.includes(change), change);
+  assert.match(manifest, /android:largeHeap="true"/);
+  assert.match(manifest, /android:supportsRtl="false"/);
+});
+
 test('drafts stay out of iCloud backups', () => {
   assert.match(
     read('ios/Dozen/AppDelegate.swift'),
