@@ -8,16 +8,19 @@ const viewShot = createCapture('data-uri');
 /** In a browser, view-shot first copies the whole page, less the elements that carry this. */
 const IGNORE = 'data-html2canvas-ignore';
 
-function bystanders(element: Element): Element[] {
+function siblingsUpToBody(element: Element): Element[] {
   const parent = element.parentElement;
   if (!parent || element === document.body) return [];
-  return [...[...parent.children].filter((sibling) => sibling !== element), ...bystanders(parent)];
+  return [
+    ...[...parent.children].filter((sibling) => sibling !== element),
+    ...siblingsUpToBody(parent),
+  ];
 }
 
 /** The real capture, with its result put in the stand-in cache as a phone's is in a file. */
 export const capture: Capture = {
   async take(view) {
-    const others = bystanders(view as unknown as Element);
+    const others = siblingsUpToBody(view as unknown as Element);
     const leaveOut = (out: boolean): void =>
       others.forEach((other) => other.toggleAttribute(IGNORE, out));
     leaveOut(true);

@@ -1,21 +1,21 @@
+import { imaging } from '@/services/device/imaging';
 import type { Imaging } from '@/services/types';
 import { wrap, type Remote } from 'comlink';
 
 import { blobAt, cache } from './blobs';
-import type { Bench } from './imagingWorker';
+import type { ImagingWorker } from './imagingWorker';
 
 /** Decodes and encodes in workers, as a phone does off the JavaScript thread. */
 export function createImaging(): Imaging {
-  const parallel = Math.min(4, navigator.hardwareConcurrency);
-  const hire = (): Remote<Bench> =>
+  const startWorker = (): Remote<ImagingWorker> =>
     wrap(new Worker(new URL('./imagingWorker', window.location.href)));
-  const idle = Array.from({ length: parallel }, hire);
+  const idle = Array.from({ length: 4 }, startWorker);
 
   return {
-    clearCache: async () => undefined,
+    ...imaging,
 
     async decode(uri, longEdge) {
-      const worker = idle.pop() ?? hire();
+      const worker = idle.pop() ?? startWorker();
       const release = (): void => {
         void worker.close();
         idle.push(worker);

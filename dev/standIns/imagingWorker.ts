@@ -29,7 +29,7 @@ async function decode(blob: Blob, longEdge?: number): Promise<ImageBitmap> {
 let picture: ImageBitmap | undefined;
 
 /** Holds one decoded picture at a time. */
-const bench = {
+const worker = {
   async open(blob: Blob, longEdge?: number): Promise<Size> {
     picture = await decode(blob, longEdge);
     return { width: picture.width, height: picture.height };
@@ -60,6 +60,6 @@ const bench = {
   close: (): void => picture?.close(),
 };
 
-export type Bench = typeof bench;
+export type ImagingWorker = typeof worker;
 
-expose(bench);
+expose(worker);

@@ -11,11 +11,8 @@ export interface Renditions {
 
 export const MAX_PHOTO_PIXELS = 250e6;
 export const MAX_PHOTO_BYTES = 200e6;
-/** A little over 50 MP, so that what cameras call 50 MP still decodes whole. */
-const MAX_DECODE_PIXELS = 52e6;
 /** Anything larger waits for the export, so that editing never competes with it for memory. */
 const MAX_EDITING_DECODE_PIXELS = 16e6;
-const BYTES_PER_PIXEL = 4;
 /** Phones' GPUs refuse longer textures. */
 const MAX_DRAWN_EDGE = 8192;
 
@@ -29,6 +26,7 @@ export function renditionNames({ id, copyName, alpha }: Photo): Renditions {
 }
 
 export const pixelsOf = ({ width, height }: Size): number => width * height;
+export const bitmapBytes = (size: Size): number => pixelsOf(size) * 4;
 const longEdgeOf = ({ width, height }: Size): number => Math.max(width, height);
 
 /** Sized by the short edge, so that a cropped panorama stays sharp. Never enlarges. */
@@ -56,10 +54,16 @@ function subsampled(size: Size, longEdge: number): Size {
   return { width: halve(size.width), height: halve(size.height) };
 }
 
-/** The bitmaps that one decode holds at its peak: what it reads, and that scaled to `longEdge`. */
+/** `longEdge`, or less if the decoder would read more than `maxPixels` on its way there. */
+export function limitDecodeEdge(size: Size, longEdge: number, maxPixels: number): number {
+  const halvings = Math.max(0, Math.ceil(Math.log2(pixelsOf(size) / maxPixels) / 2));
+  return Math.min(longEdge, Math.floor(longEdgeOf(size) / 2 ** halvings));
+}
+
+/** The bitmaps that a decode holds at its peak: what it reads, and a scaled or turned copy. */
 export function decodeBytes(size: Size, longEdge = longEdgeOf(size)): number {
   const scaled = scalePixels(size, Math.min(1, longEdge / longEdgeOf(size)));
-  return (pixelsOf(subsampled(size, longEdge)) + pixelsOf(scaled)) * BYTES_PER_PIXEL;
+  return bitmapBytes(subsampled(size, longEdge)) + bitmapBytes(scaled);
 }
 
 /**
@@ -75,17 +79,10 @@ export function uprightSize(reported: Size | null, decoded: Size): Size {
   return [reported, turned].find(agrees) ?? scalePixels(decoded, Math.max(1, scale));
 }
 
-/**
- * The long edge to decode a photo at for one tile. Android first decodes at the nearest halving
- * that is no smaller than asked, so the memory limit is a halving too.
- */
+/** The long edge to decode a photo at for one tile. */
 export function tileDecodeEdge({ photo, region, rect }: Picture): number {
   const scale = Math.max(rect.width / region.width, rect.height / region.height);
-  const halvings = Math.max(0, Math.ceil(Math.log2(pixelsOf(photo) / MAX_DECODE_PIXELS) / 2));
-  return Math.min(
-    Math.ceil(longEdgeOf(photo) * scale),
-    Math.floor(longEdgeOf(photo) / 2 ** halvings),
-  );
+  return Math.ceil(longEdgeOf(photo) * Math.min(1, scale));
 }
 
 export const canCutWhileEditing = (picture: Picture): boolean =>

@@ -2,23 +2,26 @@ import { Semaphore } from 'async-mutex';
 
 import type { Photo, Size } from '@/collage/model';
 import { clamp } from '@/collage/rect';
-import { decodeBytes } from '@/collage/renditions';
+import { bitmapBytes, decodeBytes, limitDecodeEdge } from '@/collage/renditions';
 
 import { createDeadline } from './deadline';
 import { ensureWhole } from './disk';
 import { ignore } from './failure';
 import type { Decoded, Encoding, Services } from './types';
 
-const BUDGET_BYTES = 100e6;
-export const MAX_AT_ONCE = 4;
+const BUDGET_BYTES = 120e6;
+const MAX_AT_ONCE = 4;
 
 export type DecodedImage = Omit<Decoded, 'release'>;
 
-export interface DecodeRequest {
+interface DecodeRequest {
   uri: string;
   /** The file's size in pixels. Without it the cost is unknown, and the decode runs alone. */
   size: Size | null;
+  /** The most detail that is needed. Without it the picture is decoded whole. */
   longEdge?: number;
+  /** The size that will be cut, where that can be larger than the decoded picture. */
+  output?: Size;
   /** A request that is aborted before its turn rejects without decoding. */
   signal?: AbortSignal;
 }
@@ -36,8 +39,17 @@ export interface DecodeQueue {
 export const encodingFor = ({ alpha }: Pick<Photo, 'alpha'>, quality: number): Encoding =>
   alpha ? { format: 'png' } : { format: 'jpeg', quality };
 
-const costOf = ({ size, longEdge }: DecodeRequest): number =>
-  clamp(size ? decodeBytes(size, longEdge) : Infinity, BUDGET_BYTES / MAX_AT_ONCE, BUDGET_BYTES);
+function costOf({ size, longEdge, output }: DecodeRequest): number {
+  const bytes = size ? decodeBytes(size, longEdge) + (output ? bitmapBytes(output) : 0) : Infinity;
+  return clamp(bytes, BUDGET_BYTES / MAX_AT_ONCE, BUDGET_BYTES);
+}
+
+function limited(request: DecodeRequest, maxPixels: number): DecodeRequest {
+  const { size, longEdge } = request;
+  return size && longEdge
+    ? { ...request, longEdge: limitDecodeEdge(size, longEdge, maxPixels) }
+    : request;
+}
 
 export function createDecodeQueue({ imaging, files, system }: Services): DecodeQueue {
   const budget = new Semaphore(BUDGET_BYTES);
@@ -64,7 +76,9 @@ export function createDecodeQueue({ imaging, files, system }: Services): DecodeQ
   }
 
   return {
-    withImage: (request, work) =>
-      budget.runExclusive(() => withDeadline(run(request, work)), costOf(request)),
+    withImage(asked, work) {
+      const request = limited(asked, imaging.maxPixels());
+      return budget.runExclusive(() => withDeadline(run(request, work)), costOf(request));
+    },
   };
 }

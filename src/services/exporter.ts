@@ -29,6 +29,8 @@ interface ExportJob {
   signal: AbortSignal;
   /** Lays the tiles out off screen, and resolves with that view once all of them show. */
   present(tiles: Map<number, string>): Promise<View>;
+  /** Unmounts that view, whose tiles take as much memory as the capture. */
+  dismiss(): void;
   onProgress(phase: ExportPhase, fraction: number): void;
 }
 
@@ -38,11 +40,11 @@ export interface Exported {
   destination: Destination;
 }
 
-/** Resolves with null if the job was cancelled. Jobs run one at a time. */
+/** A cancelled job rejects, or resolves with null. Jobs run one at a time. */
 export type Exporter = (job: ExportJob) => Promise<Exported | null>;
 
 export function createExporter(
-  { files, capture, gallery, system }: Services,
+  { files, imaging, capture, gallery, system }: Services,
   decodeQueue: DecodeQueue,
 ): Exporter {
   const inTurn = pLimit(1);
@@ -66,7 +68,7 @@ export function createExporter(
     }
   }
 
-  const run: Exporter = async ({ scene, tiles, signal, present, onProgress }) => {
+  const run: Exporter = async ({ scene, tiles, signal, present, dismiss, onProgress }) => {
     const begin = (phase: ExportPhase): void => onProgress(phase, PROGRESS_AT[phase]);
     begin('cutting');
     if (!(await gallery.requestAccess())) throw new Failure('galleryDenied');
@@ -76,11 +78,15 @@ export function createExporter(
     const cut = await tiles.cut(scene.pictures, signal, (done) =>
       onProgress('cutting', PROGRESS_AT.cutting + done * perTile),
     );
+    await imaging.freeMemory();
     if (signal.aborted) return null;
     begin('capturing');
     const view = await withDeadline(present(cut));
     if (signal.aborted) return null;
-    const picture = await captureAndEncode(view, scene.size, () => begin('encoding'));
+    const picture = await captureAndEncode(view, scene.size, () => {
+      dismiss();
+      begin('encoding');
+    });
     if (signal.aborted) {
       await files.discard(picture).catch(ignore);
       return null;

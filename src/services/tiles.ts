@@ -1,11 +1,10 @@
 import { LRUCache } from 'lru-cache';
-import pLimit from 'p-limit';
 
 import { hasDetailFor, pixelsOf, tileDecodeEdge, tileRegion } from '@/collage/renditions';
 import { uprightPicture, type Picture } from '@/collage/scene';
 
-import { encodingFor, MAX_AT_ONCE, type DecodedImage, type DecodeQueue } from './decodeQueue';
-import { diagnose } from './disk';
+import { encodingFor, type DecodedImage, type DecodeQueue } from './decodeQueue';
+import { diagnose, ensureRoom } from './disk';
 import { Failure, ignore } from './failure';
 import type { Files } from './types';
 
@@ -15,7 +14,7 @@ const CACHE_PIXELS = 2 * 4096 ** 2;
 
 /** Cuts each picture from its private copy at exactly the drawn size, and remembers recent tiles. */
 export interface Tiles {
-  /** The tiles' files by cell. Once aborted it starts no more, and the result is incomplete. */
+  /** The tiles' files by cell. Once aborted it rejects rather than start another decode. */
   cut(
     pictures: readonly Picture[],
     signal: AbortSignal,
@@ -44,24 +43,30 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
     return uri;
   }
 
-  async function make(picture: Picture): Promise<string> {
-    const { cell, photo } = picture;
+  async function make(picture: Picture, signal: AbortSignal): Promise<string> {
+    const { cell, photo, rect } = picture;
     const copy = await files.locate(folder, photo.copyName);
     if (!copy) throw new Failure('photoMissing', { cell });
     const known = ready.get(keyOf(picture));
     // The system may empty the cache at any time.
     if (known && (await files.size(known)) > 0) return known;
     try {
-      const request = { uri: copy, size: photo, longEdge: tileDecodeEdge(picture) };
+      // expo-image keeps a copy of what it decodes until the next tidy.
+      await ensureRoom(files, await files.size(copy));
+      const longEdge = tileDecodeEdge(picture);
+      const request = { uri: copy, size: photo, longEdge, output: rect, signal };
       return await decodeQueue.withImage(request, (image) => write(image, picture));
     } catch (cause) {
       throw new Failure((await diagnose(files, cause, 'photoUnreadable')).kind, { cause, cell });
     }
   }
 
-  function tileFor(picture: Picture): Promise<string> {
+  /** Waits for any earlier attempt at the same tile, whose file it then finds ready. */
+  function tileFor(picture: Picture, signal: AbortSignal): Promise<string> {
     const key = keyOf(picture);
-    const tile = cutting.get(key) ?? make(picture).finally(() => cutting.delete(key));
+    const tile: Promise<string> = Promise.allSettled([cutting.get(key)])
+      .then(() => make(picture, signal))
+      .finally(() => cutting.get(key) === tile && cutting.delete(key));
     cutting.set(key, tile);
     return tile;
   }
@@ -69,17 +74,12 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
   return {
     async cut(pictures, signal, onProgress) {
       const tiles = new Map<number, string>();
-      // Callers share a tile in progress, so one that is queued cannot be called off. The rest wait here.
-      const limit = pLimit(MAX_AT_ONCE);
-      try {
-        await limit.map(pictures, async (picture) => {
-          if (signal.aborted) return;
-          tiles.set(picture.cell, await tileFor(uprightPicture(picture)));
+      await Promise.all(
+        pictures.map(async (picture) => {
+          tiles.set(picture.cell, await tileFor(uprightPicture(picture), signal));
           onProgress?.(tiles.size);
-        });
-      } finally {
-        limit.clearQueue();
-      }
+        }),
+      );
       return tiles;
     },
 

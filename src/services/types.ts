@@ -62,8 +62,12 @@ export interface Decoded extends Size {
 }
 
 export interface Imaging {
+  /** The most pixels that one decode may read. */
+  maxPixels(): number;
   /** `longEdge` is the most detail the caller needs. Without it the picture is decoded whole. */
   decode(uri: string, longEdge?: number): Promise<Decoded>;
+  /** Lets go of the decoded pictures that are kept in case they are wanted again. */
+  freeMemory(): Promise<void>;
   clearCache(): Promise<void>;
 }
 

@@ -19,6 +19,8 @@ export function createWorld(disk = createDisk(), mounted = mount(disk)) {
       recover: jest.fn(async () => {}),
     },
     imaging: {
+      maxPixels: () => 52e6,
+      freeMemory: async () => {},
       clearCache: jest.fn(async () => {}),
       decode: jest.fn(async (uri) => {
         const { size } = disk.files.get(uri);

@@ -2,9 +2,6 @@ import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import type { Capture } from '../types';
 
-/** At 1 the file can be twice the size, for colour detail that the final JPEG drops anyway. */
-const QUALITY = 0.99;
-
 export const createCapture = (result: 'tmpfile' | 'data-uri'): Capture => ({
   async take(view) {
     // No width or height: both platforms would resample. iOS's default way of drawing can leave a
@@ -12,7 +9,7 @@ export const createCapture = (result: 'tmpfile' | 'data-uri'): Capture => ({
     const taken = await captureRef(view, {
       result,
       format: 'jpg',
-      quality: QUALITY,
+      quality: 1,
       useRenderInContext: true,
     });
     return {

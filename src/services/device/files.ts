@@ -5,8 +5,9 @@ import type { Files } from '../types';
 /** plugins/withPrivacy.ts keeps this folder out of iCloud backups. */
 const PROJECTS = 'drafts';
 const EXPORTS = 'Exports';
-/** Ours, and the ones that the picker and the manipulator fill. */
-const CACHE_FOLDERS = [EXPORTS, 'ImagePicker', 'ImageManipulator'];
+/** Android shares the cached file itself, and the app that receives it may read it much later. */
+const KEEP_EXPORTS_MS = 24 * 60 * 60 * 1000;
+const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator'];
 
 // Resolved on every use, because iOS moves the document folder when the app is updated.
 const folderAt = (...path: string[]): Directory => new Directory(Paths.document, PROJECTS, ...path);
@@ -15,6 +16,9 @@ const entriesOf = (folder: Directory): (File | Directory)[] => (folder.exists ? 
 
 /** Android's picker can hand over the gallery's own URI, and that photo is not ours to take. */
 const isCached = (uri: string): boolean => uri.startsWith(Paths.cache.uri);
+
+const isStale = (entry: File | Directory): boolean =>
+  Date.now() - (entry.info().modificationTime ?? 0) > KEEP_EXPORTS_MS;
 
 function erase(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -63,7 +67,8 @@ export const files: Files = {
   },
 
   async clearCache() {
-    for (const name of CACHE_FOLDERS) erase(new Directory(Paths.cache, name));
+    for (const name of LIBRARY_CACHES) erase(new Directory(Paths.cache, name));
+    entriesOf(new Directory(Paths.cache, EXPORTS)).filter(isStale).forEach(erase);
   },
 
   // Both are typed as numbers, but the native side gives null when it cannot tell.

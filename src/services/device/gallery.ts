@@ -1,7 +1,7 @@
 import { Album, Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 
-import type { Gallery } from '../types';
+import type { Destination, Gallery } from '../types';
 
 const ANDROID_FOLDER = 'Dozen';
 const IOS_ALBUM = 'Pictures';
@@ -19,19 +19,23 @@ const android: Gallery = {
   },
 };
 
+/** Can fail, since the album of that name may be a shared or a synced one. */
+async function addToAlbum(asset: Asset): Promise<Destination> {
+  // Albums need full access to the library, which saving alone is no reason to ask for.
+  if ((await getPermissionsAsync(false)).accessPrivileges !== 'all') return 'photos';
+  // Creating an album always adds another, even under a name that exists.
+  const album = await Album.get(IOS_ALBUM);
+  await (album ? album.add([asset]) : Album.create(IOS_ALBUM, [asset]));
+  return 'pictures';
+}
+
 const ios: Gallery = {
   requestAccess: async () => (await requestPermissionsAsync(true)).granted,
 
   async save(uri) {
-    // Albums need full access to the library, which saving alone is no reason to ask for.
-    if ((await getPermissionsAsync(false)).accessPrivileges !== 'all') {
-      await Asset.create(uri);
-      return 'photos';
-    }
-    // Creating an album always adds another, even under a name that exists.
-    const album = await Album.get(IOS_ALBUM);
-    await (album ? Asset.create(uri, album) : Album.create(IOS_ALBUM, [uri]));
-    return 'pictures';
+    // The picture is saved whether or not the album takes it, and a retry would save it twice.
+    const asset = await Asset.create(uri);
+    return addToAlbum(asset).catch(() => 'photos');
   },
 };
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { NavigationBar } from 'expo-navigation-bar';
 import { shareAsync } from 'expo-sharing';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import {
@@ -63,6 +64,8 @@ export const system: System = {
 
   applyTheme(scheme, background) {
     Appearance.setColorScheme(scheme);
+    // Its buttons would go on following the system's scheme.
+    if (Platform.OS === 'android') NavigationBar.setStyle(scheme === 'dark' ? 'light' : 'dark');
     void setBackgroundColorAsync(background).catch(ignore);
   },
 };

@@ -50,6 +50,9 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
         if (!signal.aborted) set({ status });
       };
       let captureRequest: CaptureRequest | null = null;
+      const dismiss = (): void => {
+        if (get().captureRequest === captureRequest) set({ captureRequest: null });
+      };
 
       set({ unfinished: get().unfinished + 1 });
       report({ phase: 'cutting', progress: 0 });
@@ -58,6 +61,7 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
           scene,
           tiles,
           signal,
+          dismiss,
           onProgress: (phase, progress) => report({ phase, progress }),
           present: (cut) =>
             new Promise((onReady, onFail) => {
@@ -71,9 +75,9 @@ export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<Ex
         report({ phase: 'failed', failure: asFailure(error) });
         return null;
       } finally {
-        if (get().captureRequest === captureRequest) set({ captureRequest: null });
+        dismiss();
         set({ unfinished: get().unfinished - 1 });
-        // Aborting silences the tiles that are still being cut after one of them failed.
+        // Aborting calls off the other tiles after one of them has failed.
         if (running?.signal === signal) {
           running.abort();
           running = null;

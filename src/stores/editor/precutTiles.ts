@@ -1,3 +1,4 @@
+import { canCutWhileEditing } from '@/collage/renditions';
 import { layOut } from '@/collage/scene';
 import { contentOf, isImporting } from '@/collage/workspace';
 import { ignore } from '@/services/failure';
@@ -7,19 +8,25 @@ import type { EditorState, EditorStore } from './state';
 
 const IDLE_MS = 500;
 
+const isBusy = ({ workspace, picking, preview }: EditorState): boolean =>
+  picking || !!preview || isImporting(workspace);
+
 /**
- * Cuts the export's tiles while the editor is idle, and stands back at the next edit or import.
- * A tile that fails here is tried again, and reported, by the export. Returns how to stop it.
+ * Cuts the export's tiles when the editor falls idle after a change, and stands back at the next.
+ * Merely opening a draft cuts none, and a tile that needs a large decode is left to the export, as
+ * is one that fails here. Returns how to stop it.
  */
 export function precutTiles(store: EditorStore, tiles: Tiles, longEdge: number): () => void {
+  const opened = store.getState().workspace;
   let cancel = ignore;
 
-  function plan({ workspace, picking }: EditorState): void {
+  function plan(state: EditorState): void {
     cancel();
-    if (picking || isImporting(workspace)) return;
+    if (isBusy(state) || state.workspace === opened) return;
     const control = new AbortController();
     const timer = setTimeout(() => {
-      tiles.cut(layOut(contentOf(workspace), longEdge).pictures, control.signal).catch(ignore);
+      const { pictures } = layOut(contentOf(state.workspace), longEdge);
+      tiles.cut(pictures.filter(canCutWhileEditing), control.signal).catch(ignore);
     }, IDLE_MS);
     cancel = () => {
       clearTimeout(timer);
@@ -27,9 +34,8 @@ export function precutTiles(store: EditorStore, tiles: Tiles, longEdge: number):
     };
   }
 
-  plan(store.getState());
   const unsubscribe = store.subscribe((state, before) => {
-    if (state.workspace !== before.workspace || state.picking !== before.picking) plan(state);
+    if (state.workspace !== before.workspace || isBusy(state) !== isBusy(before)) plan(state);
   });
   return () => {
     unsubscribe();

@@ -1,66 +1,76 @@
-import { createElement, useEffect } from 'react';
+import { createElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-import { JPEG, PNG } from '../disk';
-import { nativeObject, phone, writePicture } from './state';
+import { allocate, decode } from './bitmaps';
+import { nativeObject, phone, pictureAt } from './state';
 
-const CAMERA_PHOTO = { width: 4000, height: 3000 };
-const pictureAt = (uri) => phone.pictures.get(uri) ?? CAMERA_PHOTO;
+const android = Platform.OS === 'android';
 
+/** The bitmap behind an image view of this many pixels, as CustomDownsampleStrategy.kt sizes it. */
+export function bitmapBehind({ source, contentFit = 'cover' }, view) {
+  const { width, height } = pictureAt(source.uri);
+  const scales = [view.width / width, view.height / height];
+  const wanted = { cover: Math.max(...scales), contain: Math.min(...scales) }[contentFit] ?? 1;
+  const scale = Math.min(1, wanted);
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}
+
+/** Nothing is laid out in Jest, so a mounted image is counted whole, as it is under `fill`. */
 function Image({ onDisplay, ...props }) {
+  const { uri } = props.source;
+  const onDecoded = useEffectEvent(() => onDisplay?.());
   useEffect(() => {
-    onDisplay?.();
-  });
+    const bitmap = allocate(pictureAt(uri));
+    onDecoded();
+    return bitmap.free;
+  }, [uri]);
   return createElement('ExpoImage', props);
 }
 
-Image.clearDiskCache = async () => true;
+let maxMemoryCost = Infinity;
+
+function trimMemoryCache(limit) {
+  while (phone.imageMemoryCache.reduce((sum, { bytes }) => sum + bytes, 0) > limit)
+    phone.imageMemoryCache.shift().free();
+}
+
+Image.clearDiskCache = async () => phone.imageDiskCache.clear();
+Image.clearMemoryCache = async () => trimMemoryCache(0);
+Image.configureCache = (config) => {
+  if (android) throw new TypeError('ImageModule.configureCache is not a function');
+  ({ maxMemoryCost } = config);
+};
+
 Image.loadAsync = async ({ uri }, { maxWidth, maxHeight }) => {
-  const { width, height, drawable } = pictureAt(uri);
-  const scale = Math.min(1, maxWidth / width, maxHeight / height);
-  const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
-  phone.steps.push(`decode ${size.width}×${size.height}`);
-  return nativeObject({ ...size, scale: 1, drawable, isAnimated: drawable === 'gif' });
+  // Android opens a file by its URI's path alone.
+  const picture = pictureAt(android ? uri.split('?')[0] : uri);
+  const scale = Math.min(1, maxWidth / picture.width, maxHeight / picture.height);
+  // Glide keeps each result as a JPEG at 90, and SDWebImage each file as it is.
+  const key = android ? [uri, maxWidth, maxHeight].join() : uri;
+  const cached = phone.imageDiskCache.has(key);
+  phone.imageDiskCache.add(key);
+
+  const bitmap = await decode(picture, scale, { uri, lossy: android && cached });
+  phone.steps.push(`decode ${bitmap.width}×${bitmap.height}`);
+  // SDWebImage keeps in memory whatever it found on disk, regardless of the cache policy.
+  if (cached && !android) {
+    phone.imageMemoryCache.push(bitmap.retain());
+    trimMemoryCache(maxMemoryCost);
+  }
+  const { drawable, frames = 0 } = picture;
+  const image = {
+    width: bitmap.width,
+    height: bitmap.height,
+    scale: 1,
+    bitmap,
+    drawable,
+    get isAnimated() {
+      if (android) return drawable === 'gif';
+      if (frames) phone.steps.push(`load ${frames} frames`);
+      return frames > 0;
+    },
+  };
+  return nativeObject(image, bitmap.free);
 };
 
 export const expoImage = { Image };
-
-function manipulate(source) {
-  if (source.drawable && Platform.OS === 'android')
-    throw new Error('The drawable cannot be converted to a bitmap');
-  if (typeof source !== 'string' && !phone.unreleased.has(source))
-    throw new Error('The shared object was already released');
-  let { width, height } = typeof source === 'string' ? pictureAt(source) : source;
-  if (typeof source === 'string') phone.steps.push(`decode ${width}×${height}`);
-
-  const become = (step, size) => {
-    if (!Object.values(size).every(Number.isInteger) || size.width < 1 || size.height < 1)
-      throw new Error(`Invalid ${step}`);
-    ({ width, height } = size);
-    phone.steps.push(`${step} ${width}×${height}`);
-  };
-  return nativeObject({
-    resize: (size) => become('resize', size),
-    crop(rect) {
-      if (rect.originX + rect.width > width || rect.originY + rect.height > height)
-        throw new Error('x + width must be <= bitmap.width()');
-      become('crop', rect);
-    },
-    renderAsync: async () =>
-      nativeObject({
-        width,
-        height,
-        async saveAsync({ format, compress = 1 }) {
-          phone.steps.push(`${format} ${compress}`);
-          return {
-            uri: writePicture('ImageManipulator', { width, height }, format === 'png' ? PNG : JPEG),
-          };
-        },
-      }),
-  });
-}
-
-export const manipulator = {
-  ImageManipulator: { manipulate },
-  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-};

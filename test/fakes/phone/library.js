@@ -21,10 +21,19 @@ function needs(allowed) {
   if (!allowed) throw new Error('Missing permissions');
 }
 
-function add(uri, album) {
+/** `phone.gallery` holds "album/file" for each saved picture. */
+function createAsset(uri, folder) {
   needs(android ? phone.api >= 30 || phone.access === 'all' : permission(true).granted);
-  phone.gallery.push(`${album}/${uri.split('/').at(-1)}`);
+  const name = uri.split('/').at(-1);
+  return { name, index: phone.gallery.push(`${folder}/${name}`) - 1 };
 }
+
+const iosAlbum = (title) => ({
+  async add([{ name, index }]) {
+    if (phone.sharedAlbums.includes(title)) throw new Error('The operation couldn’t be completed.');
+    phone.gallery[index] = `${title}/${name}`;
+  },
+});
 
 export const mediaLibrary = {
   getPermissionsAsync: async (writeOnly) => permission(writeOnly),
@@ -32,17 +41,25 @@ export const mediaLibrary = {
     phone.prompts += 1;
     return permission(writeOnly);
   },
-  Asset: { create: async (uri, album) => add(uri, album?.name ?? (android ? 'DCIM' : 'Recents')) },
-  Album: {
-    async get(name) {
-      needs(phone.access === 'all');
-      return phone.albums.includes(name) ? { name } : null;
+  Asset: {
+    // iOS saves the picture first, and adds it to the album in a second change.
+    async create(uri, album) {
+      const asset = createAsset(uri, android ? 'DCIM' : 'Recents');
+      await album?.add([asset]);
+      return asset;
     },
-    async create(name, [uri]) {
-      if (android) return add(uri, `Pictures/${name}`);
+  },
+  Album: {
+    async get(title) {
       needs(phone.access === 'all');
-      phone.albums.push(name);
-      add(uri, name);
+      return [...phone.albums, ...phone.sharedAlbums].includes(title) ? iosAlbum(title) : null;
+    },
+    async create(title, [source]) {
+      if (android) return createAsset(source, `Pictures/${title}`);
+      needs(phone.access === 'all');
+      const asset = typeof source === 'string' ? createAsset(source, 'Recents') : source;
+      phone.albums.push(title);
+      await iosAlbum(title).add([asset]);
     },
   },
 };
@@ -57,6 +74,7 @@ const resultOf = (picks) =>
           mimeType: 'image/jpeg',
           uri: writePicture('ImagePicker', pick),
           ...pick,
+          ...pick.reported,
         })),
       };
 
@@ -66,8 +84,15 @@ const pickerPermission = async () =>
 export const imagePicker = {
   getMediaLibraryPermissionsAsync: pickerPermission,
   requestMediaLibraryPermissionsAsync: pickerPermission,
-  launchImageLibraryAsync: async ({ allowsMultipleSelection, selectionLimit }) =>
-    resultOf(phone.picks.slice(0, allowsMultipleSelection ? selectionLimit || Infinity : 1)),
-  getPendingResultAsync: async () =>
-    android && phone.picks.length > 0 ? resultOf(phone.picks.splice(0)) : null,
+  async launchImageLibraryAsync({ allowsMultipleSelection, selectionLimit }) {
+    if (phone.isPickerOpen) return resultOf([]);
+    if (phone.launcher === 'unregistered')
+      throw new Error('Attempting to launch an unregistered ActivityResultLauncher with contract');
+    if (phone.launcher === 'destroyed') {
+      // The result waits under a key that nothing listens to any more.
+      phone.isPickerOpen = true;
+      return new Promise(() => {});
+    }
+    return resultOf(phone.picks.slice(0, allowsMultipleSelection ? selectionLimit || Infinity : 1));
+  },
 };

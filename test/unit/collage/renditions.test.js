@@ -1,4 +1,5 @@
 import {
+  limitDecodeEdge,
   previewSize,
   thumbSize,
   tileDecodeEdge,
@@ -36,7 +37,7 @@ test.each([
   ['a 200 MP photo at a half', size(16320, 12240), size(3060, 3060), size(4096, 4096), 8160],
   ['a 240 MP photo at a quarter', size(20000, 12000), size(3000, 3000), size(4096, 4096), 5000],
 ])('a tile decodes %s', (_, photo, region, rect, edge) => {
-  expect(tileDecodeEdge({ photo, region, rect })).toBe(edge);
+  expect(limitDecodeEdge(photo, tileDecodeEdge({ photo, region, rect }), 52e6)).toBe(edge);
 });
 
 test('a region within a pixel of its tile is cut without resampling', () => {

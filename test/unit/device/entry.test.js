@@ -9,7 +9,6 @@ import '../../../index';
 import { phone } from '../../fakes/phone/state';
 import { press, settle } from '../../support/native';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 5) });
 
 test("the phone's entry goes from picking a photo to the gallery and the share sheet", async () => {
@@ -23,7 +22,13 @@ test("the phone's entry goes from picking a photo to the gallery and the share s
   await settle();
 
   expect(screen.getByText('Saved to Pictures')).toBeOnTheScreen();
-  expect(phone.steps.slice(-3)).toEqual(['decode 2402×3000', 'crop 2400×3000', 'jpeg 0.92']);
+  expect(phone.steps.slice(-5)).toEqual([
+    'jpeg 1',
+    'capture 1',
+    'decode 2402×3000',
+    'crop 2400×3000',
+    'jpeg 0.92',
+  ]);
   expect(phone.gallery).toEqual([
     expect.stringMatching(/^Pictures\/(Dozen\/)?grid_20270107_0905\d\d\.jpg$/),
   ]);

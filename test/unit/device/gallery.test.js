@@ -54,15 +54,10 @@ test.each(CASES[Platform.OS])(
   },
 );
 
-test("the picker's limit is passed on, and what it could not read is marked unknown", async () => {
-  expect(await picker.pick(12)).toEqual([]);
-  phone.picks = [
-    { width: 30, height: 40 },
-    { width: -1, height: -1, type: null, mimeType: null },
-    { width: 1, height: 1 },
-  ];
-  expect(await picker.pick(2)).toMatchObject([
-    { size: { width: 30, height: 40 }, mimeType: 'image/jpeg' },
-    { size: null, mimeType: null },
-  ]);
-});
+if (Platform.OS === 'ios') {
+  test('a picture that its album refuses is saved all the same, once', async () => {
+    phone.sharedAlbums = ['Pictures'];
+    expect(await gallery.save('file:///a.jpg')).toBe('photos');
+    expect(phone.gallery).toEqual(['Recents/a.jpg']);
+  });
+}

@@ -9,7 +9,7 @@ import { files } from '@/services/device/files';
 import { imaging } from '@/services/device/imaging';
 import { system } from '@/services/device/system';
 
-import { phone, writePicture } from '../../fakes/phone/state';
+import { phone, pictureAt, writePicture } from '../../fakes/phone/state';
 
 const reduce = (picture, size, encoding = { format: 'jpeg', quality: 0.9 }) =>
   createDecodeQueue({ imaging, files, system }).withImage(
@@ -24,7 +24,6 @@ test('a 200 MP photo is decoded within its bound, and reduced by halves', async 
   await reduce({ width: 12240, height: 16320 }, { width: 200, height: 267 });
   expect(phone.steps).toEqual([
     'decode 1080×1440',
-    'crop 1080×1440',
     'resize 540×720',
     'resize 270×360',
     'resize 200×267',
@@ -34,16 +33,26 @@ test('a 200 MP photo is decoded within its bound, and reduced by halves', async 
 
 test('Fill can stretch one side while it shrinks the other', async () => {
   await reduce({ width: 800, height: 600 }, { width: 250, height: 3000 });
-  expect(phone.steps.slice(2, -1)).toEqual(['resize 400×3000', 'resize 250×3000']);
+  expect(phone.steps.slice(1, -1)).toEqual(['resize 400×3000', 'resize 250×3000']);
 });
 
-test.each(['gif', 'avif'])('an animated %s gives a still', async (drawable) => {
-  const uri = await reduce(
-    { width: 80, height: 80, drawable },
-    { width: 40, height: 40 },
-    { format: 'png' },
-  );
-  expect(phone.pictures.get(uri)).toEqual({ width: 40, height: 40 });
+test.each(['gif', 'avif'])(
+  'an animated %s gives a still, without loading its frames',
+  async (drawable) => {
+    const uri = await reduce(
+      { width: 80, height: 80, drawable, frames: 900 },
+      { width: 40, height: 40 },
+      { format: 'png' },
+    );
+    expect(pictureAt(uri)).toEqual({ width: 40, height: 40 });
+    expect(phone.steps).not.toContain('load 900 frames');
+  },
+);
+
+test('a second decode at the same size is of the photo, not of a cached JPEG of it', async () => {
+  const uri = writePicture('ImagePicker', { width: 4000, height: 3000 });
+  for (const longEdge of [1440, 1440]) (await imaging.decode(uri, longEdge)).release();
+  expect(phone.decodes.map(({ lossy }) => lossy)).toEqual([false, false]);
 });
 
 test.each([{ format: 'png' }, { format: 'jpeg', quality: 0.9 }])(

@@ -1,6 +1,6 @@
 import '../../fakes/phone/install';
 
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import { files } from '@/services/device/files';
 import { keyValue } from '@/services/device/keyValue';
@@ -33,13 +33,37 @@ test('files are stored, found, listed and removed, and what is not there is no e
 test('only cached files are ever discarded or cleared', async () => {
   const [first, second] = [writePicture('ImagePicker'), writePicture('ImagePicker')];
   const kept = await files.store(first, 'q', 'a.jpg');
-  const named = await files.label(writePicture('ImageManipulator'), 'grid.jpg');
   const present = () =>
-    Promise.all([kept, first, second, named].map(async (uri) => (await files.size(uri)) > 0));
+    Promise.all([kept, first, second].map(async (uri) => (await files.size(uri)) > 0));
   await Promise.all([kept, first, 'content://media/external/images/media/7'].map(files.discard));
-  expect(await present()).toEqual([true, false, true, true]);
+  expect(await present()).toEqual([true, false, true]);
   await files.clearCache();
-  expect(await present()).toEqual([true, false, false, false]);
+  expect(await present()).toEqual([true, false, false]);
+});
+
+test('a file is moved out of the cache, but copied from anywhere else', async () => {
+  const cached = writePicture('ImagePicker');
+  const first = await files.move(cached, 'r', 'a.jpg');
+  const second = await files.move(first, 'r', 'b.jpg');
+  expect(await files.size(cached)).toBe(0);
+  expect(Object.fromEntries(await files.locateAll('r'))).toEqual({
+    'a.jpg': first,
+    'b.jpg': second,
+  });
+  expect((await files.locateAll('none')).size).toBe(0);
+});
+
+test('an export stays in the cache for a day, for the app that it was shared with', async () => {
+  const named = new File(await files.label(writePicture('ImageManipulator'), 'grid.jpg'));
+  const { lastModified } = named;
+  const now = jest.spyOn(Date, 'now');
+  async function existsAfter(hours) {
+    now.mockReturnValue(lastModified + hours * 3_600_000);
+    await files.clearCache();
+    return named.exists;
+  }
+  expect([await existsAfter(23), await existsAfter(25)]).toEqual([true, false]);
+  now.mockRestore();
 });
 
 test('a value never shrinks to where iOS would keep it in its manifest', async () => {

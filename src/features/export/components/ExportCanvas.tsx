@@ -20,9 +20,8 @@ function FullSize({
 
   const onShown = (cell: number): void => {
     shown.current.add(cell);
-    // An image reports just before it is painted.
-    if (shown.current.size === scene.pictures.length)
-      requestAnimationFrame(() => view.current && onReady(view.current));
+    // No paint is needed: an image reports once it is set on its view, and the capture draws the views.
+    if (view.current && shown.current.size === scene.pictures.length) onReady(view.current);
   };
 
   // Padded to whole points, so that no platform's rounding can cost a pixel. The export crops it.
