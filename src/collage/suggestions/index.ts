@@ -24,7 +24,7 @@ const differs = (candidate: Candidate, others: readonly Candidate[], limit: numb
   !others.includes(candidate) &&
   others.every((other) => likeness(candidate.cells, other.cells) <= limit);
 
-/** A near twin of the equal grid is never the best, since the grid is always offered. */
+/** A single photo may have no candidates, since there is nothing to split. */
 function rank(
   photos: readonly Size[],
   canvas: Size,
@@ -33,6 +33,7 @@ function rank(
   const balanced = balancedCandidates(photos, canvas)
     .concat(grid ?? [])
     .sort(byCost);
+  // The grid is always offered, so a near twin of it cannot come first.
   const best = balanced.find((one) => !grid || one === grid || differs(one, [grid], TWIN_LIKENESS));
   return { best, grid, balanced };
 }

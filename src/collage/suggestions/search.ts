@@ -21,7 +21,7 @@ export interface Block extends Pick<Target, 'aspect' | 'area'> {
 type Pieces = readonly (readonly Block[])[];
 
 /** Of blocks whose aspects differ by about this share, only the cheapest is kept. */
-const INNER_STEP = 0.16;
+const INNER_STEP = 0.2;
 const OUTER_STEP = 0.05;
 /** Up to this many photos, every block is kept, so that there are enough to choose from. */
 const MAX_EXHAUSTIVE = 5;
@@ -32,6 +32,8 @@ export const UNEVEN_COST = 0.12;
 const SMALL_SCALE = 0.48;
 const SMALL_COST = 0.8;
 const SPLIT_COST = 0.005;
+/** A costlier block is hardly ever part of a good layout. */
+const MAX_COST = 0.2;
 
 /** The factor by which a block may miss its target area. Few photos leave little choice. */
 const slackFor = (count: number): number => 1.5 + 40 / count ** 2;
@@ -65,6 +67,7 @@ function lineUp(pieces: Pieces, start: number, direction: Direction, step: numbe
       const splits = splitsSoFar + piece.splits;
       const shortfall = Math.max(0, SMALL_SCALE - leastScale);
       const cost = UNEVEN_COST * (meanScale - 1) + SMALL_COST * shortfall + SPLIT_COST * splits;
+      if (cost > MAX_COST && !keepAll) return;
 
       const end = piece.end;
       const kept = (byEnd[end] ??= new Map<number, Block>());
