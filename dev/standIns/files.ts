@@ -37,15 +37,15 @@ export const files: Files = {
     return stored;
   },
 
-  async locateAll(folder) {
-    const [found, blobs] = await table('readonly', (store) =>
-      Promise.all([
-        promisifyRequest(store.getAllKeys(rangeOf(folder))),
-        promisifyRequest(store.getAll(rangeOf(folder))),
-      ]),
-    );
-    return new Map((found as Key[]).map((key, index) => [key[1], uriFor(key, blobs[index])]));
-  },
+  locateAll: (folder) =>
+    table('readonly', async (store) => {
+      const found = (await promisifyRequest(store.getAllKeys(rangeOf(folder)))) as Key[];
+      if (found.some((key) => !uris.has(key.join()))) {
+        const blobs = await promisifyRequest(store.getAll(rangeOf(folder)));
+        found.forEach((key, index) => uriFor(key, blobs[index]));
+      }
+      return new Map(found.map((key) => [key[1], uris.get(key.join()) ?? '']));
+    }),
 
   async locate(...key) {
     const blob = await get<Blob>(key, table);
