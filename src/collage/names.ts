@@ -5,25 +5,39 @@ export const MAX_NAME_LENGTH = 40;
 /** Characters as people count them: an emoji is one, however many code points it has. */
 export const nameLength = (name: string): number => countGraphemes(name.trim());
 
+/** Spaces, controls, joiners, direction marks, fillers, variation selectors and tags. */
+const INVISIBLE =
+  /^[\s\0-\x1f\x7f-\x9f\xad\u061c\u115f\u1160\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0\ufff0-\ufffb\u{1d173}-\u{1d17a}\u{e0000}-\u{e0fff}\ufe00-\ufe0f\u17b4-\u17b5\u034f]*$/u;
+
 export function nameProblem(name: string): 'empty' | 'long' | null {
-  const length = nameLength(name);
-  if (length === 0) return 'empty';
-  return length > MAX_NAME_LENGTH ? 'long' : null;
+  if (INVISIBLE.test(name)) return 'empty';
+  return nameLength(name) > MAX_NAME_LENGTH ? 'long' : null;
+}
+
+/** "Trip (2)" is "Trip" and " (2)". */
+export function splitSuffix(name: string): { stem: string; suffix: string; copy: number } {
+  const [suffix = '', copy = 1] = / \(([1-9]\d{0,3})\)$/.exec(name) ?? [];
+  return { stem: name.slice(0, name.length - suffix.length), suffix, copy: Number(copy) };
 }
 
 const comparable = (name: string): string => name.trim().toLowerCase();
 
-/** The name itself if it is free, otherwise with the first free suffix of " (2)", " (3)"… */
+function withSuffix(stem: string, copy: number): string {
+  const suffix = ` (${copy})`;
+  const kept = [...splitGraphemes(stem)].slice(0, MAX_NAME_LENGTH - suffix.length);
+  return kept.join('').trimEnd() + suffix;
+}
+
+/** The name itself if it is free, otherwise with the next free suffix of " (2)", " (3)"… */
 export function uniqueName(wanted: string, others: readonly string[]): string {
   const taken = new Set(others.map(comparable));
   let name = wanted.trim();
-  // A year, as in "Rome (2026)", is part of the name and not a suffix of ours.
-  const stem = [...splitGraphemes(name.replace(/ \(\d{1,3}\)$/, ''))];
-  for (let copy = 2; taken.has(comparable(name)); copy += 1) {
-    const suffix = ` (${copy})`;
-    const kept = stem.slice(0, MAX_NAME_LENGTH - suffix.length);
-    name = kept.join('').trimEnd() + suffix;
-  }
+  const { stem, copy } = splitSuffix(name);
+  // In "Room (101)" the number is part of the name, unless there is a "Room (100)" before it.
+  const isCopy = (copy > 1 && copy < 10) || taken.has(comparable(withSuffix(stem, copy - 1)));
+  const base = isCopy ? stem : name;
+  for (let next = isCopy ? copy + 1 : 2; taken.has(comparable(name)); next += 1)
+    name = withSuffix(base, next);
   return name;
 }
 

@@ -9,6 +9,9 @@ test.each([
   ['Trip', ['Trip', 'Trip (2)'], 'Trip (3)'],
   ['Trip (2)', ['Trip (2)'], 'Trip (3)'],
   ['Rome (2026)', ['Rome (2026)'], 'Rome (2026) (2)'],
+  ['Room (101)', ['Room (101)', 'Room'], 'Room (101) (2)'],
+  ['Room (1)', ['Room (1)'], 'Room (1) (2)'],
+  ['Trip (12)', ['Trip (11)', 'Trip (12)'], 'Trip (13)'],
   ['x'.repeat(40), ['x'.repeat(40)], `${'x'.repeat(36)} (2)`],
   [FAMILY.repeat(40), [FAMILY.repeat(40)], `${FAMILY.repeat(36)} (2)`],
 ])('the name %j among %j becomes %j', (wanted, others, name) => {
@@ -23,6 +26,13 @@ test('a name has 1 to 40 characters once trimmed', () => {
     'long',
   ]);
 });
+
+test.each(['\u200b', '\u200d \u2060', '\u3164', '\u2800\ufe0f', '\u{e0020}\u202e'])(
+  'the invisible name %j is empty',
+  (name) => {
+    expect([nameProblem(name), nameProblem(`${name}a`)]).toEqual(['empty', null]);
+  },
+);
 
 test('an export is named in local time, and takes the next free second', () => {
   const time = new Date(2026, 11, 31, 23, 59, 59);
