@@ -3,7 +3,6 @@ import equal from 'fast-deep-equal';
 import { CENTRED, rounded } from './framing';
 import { countCells } from './layout';
 import type {
-  Aspect,
   Collage,
   Content,
   Fit,
@@ -83,10 +82,6 @@ export const swap =
 export const changeFit =
   (fit: Fit): Edit =>
   ({ collage }) => ({ ...collage, fit });
-
-export const changeAspect =
-  (aspect: Aspect): Edit =>
-  ({ collage }) => ({ ...collage, aspect });
 
 export const changeStyle =
   (changes: Partial<Style>): Edit =>
