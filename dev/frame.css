@@ -47,6 +47,10 @@ body {
   outline-offset: -2px;
 }
 
+[role='slider']:focus-visible {
+  outline-offset: 2px;
+}
+
 [tabindex='-1']:focus {
   outline: none;
 }

@@ -1,11 +1,11 @@
 import './frame.css';
 
-import { createApp } from '@/app/createApp';
-import type { Routes } from '@/app/routes';
-import { imaging as realImaging } from '@/services/device/imaging';
-import { createNavigationContainerRef } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
 
+import { createApp } from '@/app/createApp';
+import { imaging as realImaging } from '@/services/device/imaging';
+
+import { adaptDom } from './adaptDom';
 import { standInForBack } from './input/back';
 import { supportKeyboard } from './input/keyboard';
 import { supportMouse } from './input/mouse';
@@ -18,22 +18,19 @@ import { createPicker } from './standIns/picker';
 import { createSystem } from './standIns/system';
 
 const switches = new URLSearchParams(location.search);
-const navigation = createNavigationContainerRef<Routes>();
 
+adaptDom();
 supportMouse();
 supportTouch();
 supportKeyboard();
 
 registerRootComponent(
-  createApp(
-    {
-      ...createDisk({ full: switches.get('disk') === 'full' }),
-      picker: createPicker({ denied: switches.get('photos') === 'denied' }),
-      gallery: createGallery({ denied: switches.get('gallery') === 'denied' }),
-      imaging: switches.get('imaging') === 'real' ? realImaging : createImaging(),
-      capture,
-      system: createSystem(standInForBack(navigation)),
-    },
-    navigation,
-  ),
+  createApp({
+    ...createDisk({ full: switches.get('disk') === 'full' }),
+    picker: createPicker({ denied: switches.get('photos') === 'denied' }),
+    gallery: createGallery({ denied: switches.get('gallery') === 'denied' }),
+    imaging: switches.get('imaging') === 'real' ? realImaging : createImaging(),
+    capture,
+    system: createSystem(standInForBack()),
+  }),
 );

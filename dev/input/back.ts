@@ -1,9 +1,7 @@
-import type { Routes } from '@/app/routes';
 import type { System } from '@/services/types';
-import type { NavigationContainerRef } from '@react-navigation/native';
 
 /** The browser's Back acts as Android's does. Escape does too, but never leaves a screen. */
-export function standInForBack(navigation: NavigationContainerRef<Routes>): System['onBack'] {
+export function standInForBack(): System['onBack'] {
   const handlers: (() => void)[] = [];
   // An extra history entry gives Back something to go back from without leaving the page.
   const arm = (): void => {
@@ -17,7 +15,10 @@ export function standInForBack(navigation: NavigationContainerRef<Routes>): Syst
   addEventListener('popstate', ({ state }) => {
     if (state === 'armed') return;
     const library = document.querySelector('dialog');
-    const handler = handlers.at(-1) ?? (navigation.canGoBack() ? navigation.goBack : null);
+    const arrow = [...document.querySelectorAll<HTMLElement>('[aria-label=Back]')].find((button) =>
+      button.checkVisibility(),
+    );
+    const handler = handlers.at(-1) ?? (arrow && (() => arrow.click()));
     if (!handler) return history.back();
     arm();
     if (library) library.close();

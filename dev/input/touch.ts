@@ -5,7 +5,9 @@ export function supportTouch(): void {
     (event) => {
       const ours =
         event.target instanceof Element && event.target.closest('[style*="touch-action: none"]');
-      if (ours && event.cancelable) event.preventDefault();
+      // A thumbnail that has been picked up keeps the touch, wherever it goes.
+      const carrying = document.querySelector('[data-testid=dragged-thumbnail]');
+      if ((ours || carrying) && event.cancelable) event.preventDefault();
     },
     { passive: false },
   );

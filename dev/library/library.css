@@ -1,4 +1,5 @@
 .library {
+  animation: arriving 450ms;
   --ground: #fff;
   --ink: #3c403d;
   --muted: #636764;
@@ -127,4 +128,12 @@
 }
 .library .photos [aria-checked='true']::after {
   background: var(--accent);
+}
+
+/* A phone's picker takes no tap while it slides in. */
+@keyframes arriving {
+  from,
+  to {
+    pointer-events: none;
+  }
 }

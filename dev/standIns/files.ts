@@ -1,5 +1,6 @@
-import type { Files } from '@/services/types';
 import { createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval';
+
+import type { Files } from '@/services/types';
 
 import { blobAt, cache, evict, evictAll } from './blobs';
 

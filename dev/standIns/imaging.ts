@@ -1,6 +1,7 @@
+import { wrap, type Remote } from 'comlink';
+
 import { imaging } from '@/services/device/imaging';
 import type { Imaging } from '@/services/types';
-import { wrap, type Remote } from 'comlink';
 
 import { blobAt, cache } from './blobs';
 import type { ImagingWorker } from './imagingWorker';

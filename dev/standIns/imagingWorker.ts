@@ -1,7 +1,8 @@
-import type { Rect, Size } from '@/collage/model';
-import type { Encoding } from '@/services/types';
 import { expose } from 'comlink';
 import { imageDimensionsFromData } from 'image-dimensions';
+
+import type { Rect, Size } from '@/collage/model';
+import type { Encoding } from '@/services/types';
 
 /** A JPEG is decoded at the fewest eighths of its size that cover `longEdge`, much as a phone does. */
 async function decode(blob: Blob, longEdge?: number): Promise<ImageBitmap> {

@@ -4,14 +4,16 @@ import { showToast } from '@/stores/toast';
 
 import { fileAt } from './blobs';
 
-const explain = (text: string): void => showToast({ kind: 'info', text });
+const explain = (text: string): void => void showToast({ kind: 'info', text });
 
 export const createSystem = (onBack: System['onBack']): System => ({
   ...system,
   onBack,
   share: async (uri) => explain(`On a phone, this shares ${(await fileAt(uri)).name}`),
   openSettings: async () => explain('On a phone, this opens the system settings'),
-  focus: (view) => (view as unknown as HTMLElement).focus({ preventScroll: true }),
+  // A moment later, by when the view is no longer inert.
+  focus: (view) =>
+    void setTimeout(() => (view as unknown as HTMLElement).focus({ preventScroll: true })),
   announce: (text) => document.getElementById('announcer')?.replaceChildren(text),
 
   applyTheme(scheme, background) {

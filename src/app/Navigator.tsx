@@ -6,7 +6,7 @@ import type { Palette } from '@/constants/palettes';
 import { useRuntime } from '@/context/runtime';
 import { usePalette } from '@/context/theme';
 
-import type { FirstRoutes, NavigationRef, Routes } from './routes';
+import type { FirstRoutes, Routes } from './routes';
 import { EditorScreen } from './screens/EditorScreen';
 import { HomeScreen } from './screens/HomeScreen';
 import { NewCollageScreen } from './screens/NewCollageScreen';
@@ -39,14 +39,8 @@ const themeOf = ({
   },
 });
 
-export function Navigator({
-  routes,
-  navigationRef,
-}: {
-  routes: FirstRoutes;
-  navigationRef?: NavigationRef;
-}): ReactElement {
-  const { storage } = useRuntime();
+export function Navigator({ routes }: { routes: FirstRoutes }): ReactElement {
+  const { storage, sessions } = useRuntime();
   useEffect(() => {
     const timer = setTimeout(storage.tidy, TIDY_DELAY_MS);
     return () => clearTimeout(timer);
@@ -54,7 +48,9 @@ export function Navigator({
 
   return (
     <NavigationContainer
-      ref={navigationRef}
+      onStateChange={(state) => {
+        if (!state?.routes.some(({ name }) => name === 'Editor')) void sessions.close();
+      }}
       initialState={{ routes }}
       theme={themeOf(usePalette())}
       documentTitle={{ enabled: false }}

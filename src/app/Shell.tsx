@@ -12,12 +12,12 @@ import { PaletteContext } from '@/context/theme';
 import { dismissOverlays } from '@/stores/overlays';
 
 import { Navigator } from './Navigator';
-import { HOME, type FirstRoutes, type NavigationRef } from './routes';
+import { HOME, type FirstRoutes } from './routes';
 import { CrashScreen } from './screens/CrashScreen';
 
 /** Around every screen: the theme, the overlays, and the net under a crash in rendering. */
-export function Shell(props: { routes: FirstRoutes; navigationRef?: NavigationRef }): ReactElement {
-  const { system } = useRuntime();
+export function Shell(props: { routes: FirstRoutes }): ReactElement {
+  const { system, sessions } = useRuntime();
   const colors =
     PALETTES[useSettings(({ previewedTheme, settings }) => previewedTheme ?? settings.theme)];
   const [routes, setRoutes] = useState(props.routes);
@@ -36,11 +36,14 @@ export function Shell(props: { routes: FirstRoutes; navigationRef?: NavigationRe
           <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
           <ErrorBoundary
             FallbackComponent={CrashScreen}
-            onError={dismissOverlays}
+            onError={() => {
+              dismissOverlays();
+              void sessions.close();
+            }}
             onReset={() => setRoutes(HOME)}
           >
             <OverlayHost>
-              <Navigator routes={routes} navigationRef={props.navigationRef} />
+              <Navigator routes={routes} />
             </OverlayHost>
           </ErrorBoundary>
         </SafeAreaProvider>

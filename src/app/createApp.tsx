@@ -8,11 +8,11 @@ import { createRuntime } from '@/stores/runtime';
 
 import { FONT_FILES } from './fonts';
 import { launch } from './launch';
-import type { FirstRoutes, NavigationRef } from './routes';
+import type { FirstRoutes } from './routes';
 import { Shell } from './Shell';
 
 /** Makes the root component from the services that an entry point hands in. */
-export function createApp(services: Services, navigationRef?: NavigationRef): ComponentType {
+export function createApp(services: Services): ComponentType {
   // The splash stays until fonts and settings are in, so no screen shows in the wrong theme.
   void preventAutoHideAsync();
   const runtime = createRuntime(services);
@@ -24,7 +24,7 @@ export function createApp(services: Services, navigationRef?: NavigationRef): Co
     if (!routes || !(fontsLoaded || fontError)) return null;
     return (
       <RuntimeContext value={runtime}>
-        <Shell routes={routes} navigationRef={navigationRef} />
+        <Shell routes={routes} />
       </RuntimeContext>
     );
   };

@@ -1,4 +1,4 @@
-import type { Framing, Rect, Size } from './model';
+import type { Framing, Point, Rect, Size } from './model';
 import { clamp } from './rect';
 
 // These are worklets so that gestures and the export run the same arithmetic.
@@ -24,34 +24,46 @@ export function cropWindow(photo: Size, cell: Size, framing: Framing): Rect {
  * A window pushed against an edge puts the focus on that edge, so a head brought in at the top
  * stays in view in a cell of any other shape.
  */
-function movedFocus(focus: number, start: number, span: number, cells: number): number {
+function focusAt(start: number, span: number): number {
   'worklet';
-  if (span >= 1 || cells === 0) return focus;
-  const moved = start - cells * span;
-  if (moved <= 0) return 0;
-  return moved >= 1 - span ? 1 : moved + span / 2;
+  if (start <= 0) return 0;
+  return start >= 1 - span ? 1 : start + span / 2;
 }
 
-/** Moves the photo under the cell by `dx` cell widths and `dy` cell heights. */
-export function panned(framing: Framing, photo: Size, cell: Size, dx: number, dy: number): Framing {
+/** A movement of one or two fingers, from a cell's corner and in the cell's units. */
+interface Pinch {
+  from: Point;
+  to: Point;
+  scale: number;
+}
+
+/** Zooms a photo and moves it so that the point that was under `from` is under `to`. */
+export function pinched(
+  framing: Framing,
+  photo: Size,
+  cell: Size,
+  { from, to, scale }: Pinch,
+): Framing {
   'worklet';
-  const shown = cropWindow(photo, cell, framing);
-  return {
-    x: movedFocus(framing.x, shown.x, shown.width, dx),
-    y: movedFocus(framing.y, shown.y, shown.height, dy),
-    zoom: framing.zoom,
+  const zoom = clamp(framing.zoom * scale, 1, MAX_ZOOM);
+  const before = cropWindow(photo, cell, framing);
+  const after = cropWindow(photo, cell, { x: framing.x, y: framing.y, zoom });
+  const along = (axis: keyof Point, span: keyof Size): number => {
+    const shift = (from[axis] * before[span] - to[axis] * after[span]) / cell[span];
+    const still = after[span] >= 1 || (shift === 0 && zoom === framing.zoom);
+    return still ? framing[axis] : focusAt(before[axis] + shift, after[span]);
   };
+  return { x: along('x', 'width'), y: along('y', 'height'), zoom };
 }
 
 /** One step of an arrow: a tenth of the cell's longer side, so that a thin cell gets somewhere too. */
 export function nudged(framing: Framing, photo: Size, cell: Size, dx: number, dy: number): Framing {
   const step = Math.min(Math.max(cell.width, cell.height) / 10, cell.width / 2, cell.height / 2);
-  return panned(framing, photo, cell, (dx * step) / cell.width, (dy * step) / cell.height);
-}
-
-export function zoomed(framing: Framing, zoom: number): Framing {
-  'worklet';
-  return { x: framing.x, y: framing.y, zoom: clamp(zoom, 1, MAX_ZOOM) };
+  return pinched(framing, photo, cell, {
+    from: { x: 0, y: 0 },
+    to: { x: dx * step, y: dy * step },
+    scale: 1,
+  });
 }
 
 /** Five decimals are finer than a pixel of any photo, and keep stored records short. */

@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 
+import { countCells } from './layout';
 import { MAX_CELLS, type Grid, type Layout, type Split } from './model';
 
 export const GRID_PRESETS: readonly Grid[] = [
@@ -19,6 +20,9 @@ export const isValidGrid = ({ rows, cols }: Grid): boolean =>
 
 export const sameGrid = (a: Grid, b: Grid | null): boolean =>
   a.rows === b?.rows && a.cols === b.cols;
+
+export const isPresetGrid = (grid: Grid): boolean =>
+  GRID_PRESETS.some((preset) => sameGrid(preset, grid));
 
 export const gridLabel = ({ rows, cols }: Grid): string => `${rows}×${cols}`;
 
@@ -40,6 +44,12 @@ export function gridOf(layout: Layout): Grid | null {
   const cells = partsAlong('row', first);
   const aligned = cells.every((cell) => cell === 'cell') && rows.every((row) => equal(row, first));
   return aligned ? { rows: rows.length, cols: cells.length } : null;
+}
+
+/** A layout's own grid, or the squarest one that has as many cells. */
+export function nearestGrid(layout: Layout): Grid {
+  const cols = Math.ceil(Math.sqrt(countCells(layout)));
+  return gridOf(layout) ?? { rows: Math.ceil(countCells(layout) / cols), cols };
 }
 
 const isEven = (layout: Layout): boolean =>

@@ -11,5 +11,5 @@ export const sameContent = (a: Content, b: Content): boolean =>
   equal(a.collage, b.collage) && equal(a.photos, b.photos);
 
 /** Whether dropping `unsaved` would lose anything worth offering back. */
-export const holdsWork = (unsaved: Content, saved: Content | null): boolean =>
-  saved ? !sameContent(unsaved, saved) : unsaved.photos.length > 0;
+export const holdsWork = (unsaved: Project, saved: Content | null): boolean =>
+  !!unsaved.pending?.imports || (saved ? !sameContent(unsaved, saved) : unsaved.photos.length > 0);

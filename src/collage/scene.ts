@@ -1,7 +1,7 @@
 import { canvasSize } from './aspects';
 import { cropWindow } from './framing';
 import { cellAreas, thinnestOf } from './layout';
-import type { Content, Fit, Layout, Orientation, Photo, Rect, Size } from './model';
+import type { Content, Fit, Framing, Layout, Orientation, Photo, Rect, Size } from './model';
 import { turnedSize, UPRIGHT, uprightRegion } from './orientation';
 import {
   inset,
@@ -20,6 +20,7 @@ export interface Picture extends Orientation {
   photo: Photo;
   /** How this cell is fitted, which Show whole can make differ from the collage's mode. */
   fit: Fit;
+  framing: Framing;
   /** In the pixels of the photo as seen, turned and flipped. */
   region: Rect;
   rect: Rect;
@@ -91,7 +92,18 @@ export function layOut(
       fit === 'crop'
         ? snapInside(scaleRect(cropWindow(seen, bounds, framing), seen.width, seen.height), seen)
         : wholeOf(seen);
-    return [{ cell, photo, quarterTurns, flipped, fit, region, rect: rectIn(bounds, fit, region) }];
+    return [
+      {
+        cell,
+        photo,
+        quarterTurns,
+        flipped,
+        fit,
+        framing,
+        region,
+        rect: rectIn(bounds, fit, region),
+      },
+    ];
   });
 
   const background = style.background === 'auto' ? auto : BACKGROUND_COLORS[style.background];
@@ -134,6 +146,9 @@ export const uprightPicture = (picture: Picture): Picture => ({
   region: uprightRegion(picture.region, picture.photo, picture),
   rect: { ...picture.rect, ...turnedSize(picture.rect, picture) },
 });
+
+export const enlargementOf = ({ rect, region }: Picture): number =>
+  Math.max(rect.width / region.width, rect.height / region.height);
 
 export const pictureIn = ({ pictures }: Scene, cell: number | null): Picture | undefined =>
   pictures.find((picture) => picture.cell === cell);

@@ -20,6 +20,3 @@ export const BACKGROUND_COLORS: Record<Exclude<Background, 'auto'>, string> = {
   sky: '#DCE6F0',
   slate: '#2F3A45',
 };
-
-/** Whether marks on a `#RRGGBB` background must be light. Green carries most of its brightness. */
-export const isDark = (color: string): boolean => parseInt(color.slice(3, 5), 16) < 128;

@@ -3,7 +3,7 @@ import { record, rewrite, startHistory, stepBack, stepForward, type History } fr
 import { MAX_IN_STRIP, MAX_PER_IMPORT, type Collage, type Content, type Photo } from './model';
 
 /** A place in the strip. Its photo is null while it is importing. */
-interface Slot {
+export interface Slot {
   id: string;
   photo: Photo | null;
 }
@@ -38,7 +38,10 @@ export const contentOf = (workspace: Workspace): Content => ({
   photos: stripOf(workspace).flatMap(({ photo }) => photo ?? []),
 });
 
-export const isImporting = ({ slots }: Workspace): boolean => slots.some(({ photo }) => !photo);
+export const importingIds = ({ slots }: Workspace): string[] =>
+  slots.flatMap(({ id, photo }) => (photo ? [] : id));
+
+export const isImporting = (workspace: Workspace): boolean => importingIds(workspace).length > 0;
 
 /** How many photos the next import may take. */
 export const importLimit = (workspace: Workspace): number =>
@@ -59,6 +62,16 @@ export function removePhoto(workspace: Workspace, id: string): Workspace {
   const next = { collage: withoutPhoto(collage, id), removed: [...removed, id] };
   return withHistory(workspace, record(workspace.history, next));
 }
+
+/** Changes the collage in every step of the history, and so is no step itself. */
+export const rewriteCollage = (
+  workspace: Workspace,
+  change: (collage: Collage) => Collage,
+): Workspace =>
+  withHistory(
+    workspace,
+    rewrite(workspace.history, (snapshot) => ({ ...snapshot, collage: change(snapshot.collage) })),
+  );
 
 /** Takes a slot away for good: out of the strip and out of both stacks. */
 export const purgeSlot = ({ slots, history }: Workspace, id: string): Workspace => ({

@@ -5,7 +5,11 @@ import type { ReactElement } from 'react';
 import type { Tone } from '@/constants/palettes';
 import { usePalette } from '@/context/theme';
 
-export type IconName = keyof typeof Feather.glyphMap | 'broken-image';
+type FeatherName = keyof typeof Feather.glyphMap;
+/** Material icons stand in for the few that Feather lacks. */
+export type IconName = FeatherName | 'broken-image' | 'flip' | 'rotate-90-degrees-cw';
+
+const isFeather = (name: IconName): name is FeatherName => name in Feather.glyphMap;
 
 export const ICON_FONTS = { ...Feather.font, ...MaterialIcons.font };
 
@@ -20,9 +24,9 @@ interface Props {
 export function Icon({ name, size = 20, tone = 'text', color }: Props): ReactElement {
   const colors = usePalette();
   const look = { size, color: color ?? colors[tone], 'aria-hidden': true };
-  return name === 'broken-image' ? (
-    <MaterialIcons name={name} {...look} />
-  ) : (
+  return isFeather(name) ? (
     <Feather name={name} {...look} />
+  ) : (
+    <MaterialIcons name={name} {...look} />
   );
 }

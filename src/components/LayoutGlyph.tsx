@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Layout, Size } from '@/collage/model';
+import type { Layout, Rect, Size } from '@/collage/model';
 import { scalePixels, scaleRect } from '@/collage/rect';
 import { frameFor, placeCells } from '@/collage/scene';
 import { ART } from '@/constants/palettes';
@@ -13,31 +13,43 @@ const MIXED = [sage, mist, apricot, rose, apricot, sage, mist, sage, rose, apric
 /** Cells are placed in hundredths of a point, so that equal ones look equal at any size. */
 const FINENESS = 100;
 
-interface Props {
-  layout: Layout;
-  size: Size;
-  gap: number;
+interface BlockProps {
   radius: number;
   /** Taken in turn, cell by cell. */
   colors?: readonly string[];
 }
 
-/** A layout as rounded blocks of colour: the logo, the templates, and the grids' chips. */
-export function LayoutGlyph({ layout, size, gap, radius, colors = MIXED }: Props): ReactElement {
+/** Blocks of colour in the place of photos. */
+export function ColorBlocks({
+  cells,
+  radius,
+  colors = MIXED,
+}: BlockProps & { cells: Rect[] }): ReactElement[] {
+  return cells.map((cell, index) => (
+    <View
+      key={index}
+      style={{
+        ...absoluteRect(cell),
+        borderRadius: radius,
+        backgroundColor: colors[index % colors.length],
+      }}
+    />
+  ));
+}
+
+interface Props extends BlockProps {
+  layout: Layout;
+  size: Size;
+  gap: number;
+}
+
+/** A small picture of a layout, as in the logo and the grids' chips. */
+export function LayoutGlyph({ layout, size, gap, ...blocks }: Props): ReactElement {
   const spacing = Math.round(gap * FINENESS);
   const { cells } = placeCells(layout, frameFor(scalePixels(size, FINENESS), 0, spacing), spacing);
   return (
     <View style={size}>
-      {cells.map((cell, index) => (
-        <View
-          key={index}
-          style={{
-            ...absoluteRect(scaleRect(cell, 1 / FINENESS)),
-            borderRadius: radius,
-            backgroundColor: colors[index % colors.length],
-          }}
-        />
-      ))}
+      <ColorBlocks cells={cells.map((cell) => scaleRect(cell, 1 / FINENESS))} {...blocks} />
     </View>
   );
 }

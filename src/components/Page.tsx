@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
+
+import { ScrollColumn } from './ScrollColumn';
 
 interface Props {
   children: ReactNode;
@@ -16,12 +18,12 @@ export function Page({ children, footer, subject }: Props): ReactElement {
   const clear = { paddingBottom: useBottomPadding() };
   return (
     <>
-      <ScrollView
+      <ScrollColumn
         key={subject}
         contentContainerStyle={[styles.column, styles.body, !footer && clear]}
       >
         {children}
-      </ScrollView>
+      </ScrollColumn>
       {footer && <View style={[styles.column, styles.footer, clear]}>{footer}</View>}
     </>
   );

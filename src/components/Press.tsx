@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type RefObject } from 'react';
+import { use, useRef, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,31 +8,30 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { guardDoubleTap } from '@/stores/doubleTap';
+
+import { FocusReturnContext } from './overlays/Coverable';
+
 export interface PressProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   style?: StyleProp<ViewStyle>;
+  /** It stays in place when tapped, and each quick tap counts, as on Undo or a stepper. */
+  repeatable?: boolean;
   onPress(): void;
   onLongPress?(): void;
-}
-
-let pressedLast: RefObject<View | null> = { current: null };
-
-/** The control that was used last, to which an overlay hands the focus back. */
-export const lastPressed = (): RefObject<View | null> => pressedLast;
-
-function remember(control: RefObject<View | null>): void {
-  pressedLast = control;
 }
 
 /** What every control is made of: a button unless told otherwise, which shows that it is pressed. */
 export function Press({
   style,
+  repeatable,
   onPress,
   onLongPress,
   disabled,
   ...rest
 }: PressProps): ReactElement {
   const control = useRef<View>(null);
-  const run = (action: () => void): void => {
+  const remember = use(FocusReturnContext);
+  const run = (action = onPress): void => {
     remember(control);
     action();
   };
@@ -42,7 +41,7 @@ export function Press({
       role="button"
       {...rest}
       disabled={disabled}
-      onPress={() => run(onPress)}
+      onPress={(event) => (repeatable ? run() : guardDoubleTap(event, run))}
       onLongPress={onLongPress && (() => run(onLongPress))}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />

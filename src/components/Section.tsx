@@ -5,18 +5,29 @@ import { SPACE } from '@/constants/metrics';
 
 import { Text } from './Text';
 
-export function Section({
-  title,
-  children,
-}: {
+interface Props {
   title: string;
+  /** Quiet words after the title. */
+  detail?: string;
+  /** At the far end of the title's line. */
+  aside?: ReactNode;
   children?: ReactNode;
-}): ReactElement {
+}
+
+export function Section({ title, detail, aside, children }: Props): ReactElement {
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="label" tone="muted">
-        {title}
-      </Text>
+      <View style={styles.heading}>
+        <Text role="heading" variant="label" tone="muted">
+          {title}
+        </Text>
+        {detail && (
+          <Text variant="note" tone="muted">
+            {detail}
+          </Text>
+        )}
+        {aside && <View style={styles.aside}>{aside}</View>}
+      </View>
       {children}
     </View>
   );
@@ -24,4 +35,6 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: SPACE.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  aside: { marginLeft: 'auto' },
 });

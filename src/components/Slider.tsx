@@ -1,84 +1,117 @@
 import NativeSlider from '@react-native-community/slider';
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import { clamp } from '@/collage/rect';
-import { TOUCH } from '@/constants/metrics';
+import { SPACE, TOUCH } from '@/constants/metrics';
 import { usePalette } from '@/context/theme';
 
-const KEY_STEPS: Record<string, number> = {
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  Home: -Infinity,
-  End: Infinity,
-};
+import { Adjustable, type AdjustableProps } from './Adjustable';
+import { Text } from './Text';
 
-/** Values are whole numbers, which is all that the platforms' accessibility ranges hold. */
-interface Props {
-  label: string;
-  value: number;
-  valueText: string;
-  min: number;
-  max: number;
-  keyStep?: number;
-  /** While the thumb is held. */
+/** By this distance a touch has shown whether it slides the thumb or scrolls the page. */
+const SLOP = 8;
+
+interface Props extends AdjustableProps {
+  /** Shown before the track. */
+  title?: string;
+  /** While the thumb is held. `onChange` follows when it is let go. */
   onSlide(value: number): void;
-  /** When it is let go, or moved by a key or a screen reader. */
-  onChange(value: number): void;
 }
 
-export function Slider({
-  label,
-  value,
-  valueText,
-  min,
-  max,
-  keyStep = 1,
-  onSlide,
-  onChange,
-}: Props): ReactElement {
+interface Touch {
+  x: number;
+  y: number;
+  startValue: number;
+  intent?: 'slide' | 'scroll';
+}
+
+/** A slider with its value beside it. A touch that scrolls the page leaves the value as it was. */
+export function Slider({ title, onSlide, ...range }: Props): ReactElement {
+  const { value, valueText, min, max, disabled, onChange } = range;
   const colors = usePalette();
+  const touch = useRef<Touch>(null);
   const held = useRef(false);
+  // The thumb keeps a position of its own, and only mounting it again puts it back.
+  const [resets, setResets] = useState(0);
+
+  function onTouchMove({ nativeEvent: { touches } }: GestureResponderEvent): void {
+    const [start, finger] = [touch.current, touches[0]];
+    if (!start || start.intent || !finger) return;
+    const [across, down] = [Math.abs(finger.pageX - start.x), Math.abs(finger.pageY - start.y)];
+    if (Math.max(across, down) < SLOP) return;
+    start.intent = down > across ? 'scroll' : 'slide';
+    if (start.intent === 'scroll') onChange(start.startValue);
+  }
+
+  function onSlidingComplete(next: number): void {
+    if (touch.current?.intent === 'scroll') setResets(resets + 1);
+    else onChange(next);
+    touch.current = null;
+    held.current = false;
+  }
+
   return (
-    <NativeSlider
-      aria-label={label}
-      // The native slider is no View, so it does not translate the aria- props.
-      accessibilityLabel={label}
-      accessibilityValue={{ text: valueText }}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={value}
-      aria-valuetext={valueText}
-      tabIndex={0}
-      tapToSeek
-      step={1}
-      value={value}
-      minimumValue={min}
-      maximumValue={max}
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={`${colors.outline}55`}
-      thumbTintColor={colors.accent}
-      style={styles.slider}
-      onSlidingStart={() => {
-        held.current = true;
-      }}
-      onValueChange={(next) => (held.current ? onSlide : onChange)(next)}
-      onSlidingComplete={(next) => {
-        held.current = false;
-        onChange(next);
-      }}
-      onKeyDown={(event) => {
-        const steps = KEY_STEPS[event.key];
-        if (!steps) return;
-        event.preventDefault();
-        onChange(clamp(value + steps * keyStep, min, max));
-      }}
-    />
+    <View aria-disabled={disabled} style={[styles.row, disabled && styles.disabled]}>
+      {title && (
+        <Text aria-hidden variant="small" weight="medium" style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <Adjustable
+        {...range}
+        onTouchStart={({ nativeEvent: { touches } }) => {
+          const [finger] = touches;
+          touch.current = finger ? { x: finger.pageX, y: finger.pageY, startValue: value } : null;
+        }}
+        onTouchMove={onTouchMove}
+        style={styles.control}
+      >
+        <View aria-hidden style={styles.track}>
+          <NativeSlider
+            key={resets}
+            tapToSeek
+            step={1}
+            value={value}
+            minimumValue={min}
+            maximumValue={max}
+            disabled={disabled}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={`${colors.outline}55`}
+            thumbTintColor={colors.accent}
+            style={styles.slider}
+            onSlidingStart={() => void (held.current = true)}
+            onValueChange={(next) =>
+              held.current && touch.current?.intent !== 'scroll' && onSlide(next)
+            }
+            onSlidingComplete={onSlidingComplete}
+          />
+        </View>
+        <Text variant="small" weight="medium" tone="accent" style={styles.value}>
+          {valueText}
+        </Text>
+      </Adjustable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: TOUCH },
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  disabled: { opacity: 0.38 },
+  title: { minWidth: 62 },
+  control: {
+    flexGrow: 1,
+    minWidth: 150,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
+  track: { flex: 1 },
+  slider: { height: TOUCH, flexBasis: TOUCH },
+  value: { minWidth: 48, flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -23,6 +23,8 @@ export function Text({
   const color = usePalette()[tone];
   return (
     <NativeText
+      // iOS goes up to 3.57, at which no phone has room for a word.
+      maxFontSizeMultiplier={2}
       {...rest}
       style={[
         styles.text,

@@ -7,6 +7,7 @@ import { themed } from '@/context/theme';
 import { t } from '@/i18n';
 
 import { IconButton } from './IconButton';
+import type { PressProps } from './Press';
 import { Text } from './Text';
 
 export function TopBar({
@@ -21,8 +22,8 @@ export function TopBar({
   return <View style={[styles.bar, { paddingTop: top + 6 }, style]}>{children}</View>;
 }
 
-export function BackButton({ onPress }: { onPress(): void }): ReactElement {
-  return <IconButton icon="arrow-left" size={24} label={t('common.back')} onPress={onPress} />;
+export function BackButton(press: PressProps): ReactElement {
+  return <IconButton icon="arrow-left" size={24} label={t('common.back')} {...press} />;
 }
 
 export function TitleBar({ title, onBack }: { title: string; onBack(): void }): ReactElement {

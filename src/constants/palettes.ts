@@ -91,6 +91,10 @@ const amoled: Palette = {
 
 export const PALETTES: Record<ThemeName, Palette> = { light, dark, amoled };
 
+/** The palette whose marks show on a `#RRGGBB` background. Green carries most of its brightness. */
+export const paletteOn = (background: string): Palette =>
+  parseInt(background.slice(3, 5), 16) < 128 ? dark : light;
+
 /** Illustrations keep their colours in every theme. */
 export const ART = {
   sage: '#758C71',

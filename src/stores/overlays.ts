@@ -3,51 +3,52 @@ import { createStore } from 'zustand';
 
 import { FADE_MS } from '@/constants/metrics';
 
-import { toastStore } from './toast';
+import { until } from './until';
 
-export interface Overlay {
+interface OverlayEntry {
   id: number;
   content: ReactNode;
-  /** It has given its answer and is fading out. */
-  closing: boolean;
+  /** False once it has given its answer and is fading out. */
+  open: boolean;
   dismiss(): void;
 }
 
-export const overlayStore = createStore<{ overlays: Overlay[] }>(() => ({ overlays: [] }));
+interface OverlayState {
+  overlays: OverlayEntry[];
+  /** How many scrims are on screen, those of sheets that a screen renders itself included. */
+  scrims: number;
+}
 
-export const isCovered = ({ overlays }: { overlays: Overlay[] }): boolean =>
-  overlays.some(({ closing }) => !closing);
+export const overlayStore = createStore<OverlayState>(() => ({ overlays: [], scrims: 0 }));
 
-const update = (change: (overlays: Overlay[]) => Overlay[]): void =>
+const update = (change: (overlays: OverlayEntry[]) => OverlayEntry[]): void =>
   overlayStore.setState(({ overlays }) => ({ overlays: change(overlays) }));
 
 let lastId = 0;
 
 /**
- * Shows a sheet or dialog and resolves with its answer, or with undefined if it is dismissed.
- * Only one is open at a time, so a double tap shows it once.
+ * Shows a sheet or dialog over all screens, after any that is already open. Resolves with its
+ * answer, or with undefined if it is dismissed or `signal` withdraws it.
  */
-export function showOverlay<T = void>(
+export const showOverlay = <T = void>(
   render: (close: (answer?: T) => void) => ReactNode,
-): Promise<T | undefined> {
-  if (isCovered(overlayStore.getState())) return Promise.resolve(undefined);
-  // An earlier toast would lie over the overlay's heading.
-  toastStore.setState({ toast: null });
-  return new Promise((resolve) => {
+  signal?: AbortSignal,
+): Promise<T | undefined> =>
+  new Promise((resolve) => {
     const id = ++lastId;
-    const close = (answer?: T): void => {
-      update((all) =>
-        all.map((overlay) => (overlay.id === id ? { ...overlay, closing: true } : overlay)),
-      );
-      setTimeout(() => update((all) => all.filter((overlay) => overlay.id !== id)), FADE_MS);
+    const dismiss = (): void => close();
+    function close(answer?: T): void {
+      signal?.removeEventListener('abort', dismiss);
+      update((all) => all.map((entry) => (entry.id === id ? { ...entry, open: false } : entry)));
+      setTimeout(() => update((all) => all.filter((entry) => entry.id !== id)), FADE_MS);
       resolve(answer);
-    };
-    update((all) => [
-      ...all,
-      { id, content: render(close), closing: false, dismiss: () => close() },
-    ]);
+    }
+    signal?.addEventListener('abort', dismiss);
+    update((all) => [...all, { id, content: render(close), open: true, dismiss }]);
   });
-}
+
+export const overlaysClosed = (): Promise<void> =>
+  until(overlayStore, ({ overlays }) => !overlays.some(({ open }) => open));
 
 export function dismissOverlays(): void {
   for (const overlay of overlayStore.getState().overlays) overlay.dismiss();

@@ -9,14 +9,20 @@ export interface Toast {
   action?: { label: string; run(): void };
 }
 
-export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+/** At most one error and one other toast, so that a success never pushes an error aside. */
+export const toastStore = createStore<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
-export function hideToast(toast: Toast | null): void {
-  if (toastStore.getState().toast === toast) toastStore.setState({ toast: null });
-}
+export const isError = ({ kind }: Toast): boolean => kind === 'error';
 
-export function showToast(toast: Toast): void {
-  toastStore.setState({ toast });
+export const hideToasts = (which: (toast: Toast) => boolean = () => true): void =>
+  toastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => !which(toast)) }));
+
+export const hideToast = (toast: Toast | null): void => hideToasts((shown) => shown === toast);
+
+export function showToast(toast: Toast): Toast {
+  hideToasts((shown) => isError(shown) === isError(toast));
+  toastStore.setState(({ toasts }) => ({ toasts: [...toasts, toast] }));
+  return toast;
 }
 
 export function showFailure(error: unknown, detail?: string): void {

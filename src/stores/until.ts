@@ -1,13 +1,19 @@
 import type { StoreApi } from 'zustand';
 
-/** Resolves as soon as a store's state meets a condition. */
-export const until = <T>(store: StoreApi<T>, condition: (state: T) => boolean): Promise<void> =>
+/** Resolves as soon as a store's state meets a condition, or `signal` aborts. */
+export const until = <T>(
+  store: StoreApi<T>,
+  condition: (state: T) => boolean,
+  signal?: AbortSignal,
+): Promise<void> =>
   new Promise((resolve) => {
-    const check = (state: T): void => {
-      if (!condition(state)) return;
+    const check = (): void => {
+      if (!signal?.aborted && !condition(store.getState())) return;
       stop();
+      signal?.removeEventListener('abort', check);
       resolve();
     };
     const stop = store.subscribe(check);
-    check(store.getState());
+    signal?.addEventListener('abort', check);
+    check();
   });

@@ -44,7 +44,7 @@ test.describe(() => {
   test('4. Import cap', async ({ app }) => {
     await app.create();
     await app.pick(await plainFiles(...shades(15)));
-    await expect(app.hint).toHaveText('Only the first 12 photos were added');
+    await expect(app.hint).toContainText('The last 3 photos were left out');
     await app.imported();
     await expect(app.thumbnails).toHaveCount(12);
   });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browser';
-import { WHITE } from '../support/pictures';
+import { plainFiles, WHITE } from '../support/pictures';
 
 async function tabTo(page, control) {
   await control.waitFor();
@@ -42,23 +42,28 @@ test('a collage is made and exported with the keyboard alone', async ({ app, pag
   expect(exported.at(0.75, 0.5)).not.toBeColour(WHITE);
 });
 
-test('focus moves into a sheet and returns, whether Escape, the scrim or Back closes it', async ({
-  app,
-  page,
-}) => {
-  await app.open();
-  await app.create();
-  const ways = [
-    () => page.keyboard.press('Escape'),
-    () => page.mouse.click(20, 120),
-    () => page.goBack(),
-  ];
-  for (const close of ways) {
-    await app.tap('Layout');
-    await expect(page.getByRole('heading', { name: 'Layout' })).toBeFocused();
-    await expect(app.button('Back')).toHaveCount(0);
-    await app.settle();
-    await close();
-    await expect(app.button('Layout')).toBeFocused();
-  }
-});
+for (const [opener, heading, hasScrim] of [
+  ['Layout', 'Layout', false],
+  ['Export', 'Export did not finish', true],
+  ['Back', 'Save your changes?', true],
+]) {
+  test(`focus moves to "${heading}" and returns, however that is closed`, async ({ app, page }) => {
+    await app.open({ query: '?gallery=denied' });
+    await app.compose(await plainFiles(WHITE));
+    const ways = [
+      () => page.keyboard.press('Escape'),
+      () => page.goBack(),
+      () => page.mouse.click(20, 120),
+    ];
+    for (const close of ways.slice(0, hasScrim ? 3 : 2)) {
+      await app.tap(opener);
+      await expect(page.getByRole('heading', { name: heading })).toBeFocused();
+      expect(
+        await page.getByLabel('Add photos').evaluate((button) => !!button.closest('[inert]')),
+      ).toBe(true);
+      await app.settle();
+      await close();
+      await expect(app.button(opener)).toBeFocused();
+    }
+  });
+}

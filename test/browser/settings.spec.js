@@ -68,7 +68,7 @@ test('a retake starts from the current values, previews the theme, and Back chan
   await expect(page.getByTestId('app')).toHaveCSS('background-color', 'rgb(21, 23, 21)');
 });
 
-test('Skip in a retake applies the four defaults, touches nothing else, and returns to Settings', async ({
+test('Skip in a retake applies the four defaults, touches nothing else, returns to Settings and offers Undo', async ({
   app,
 }) => {
   await app.open({ theme: 'dark', defaultRows: 2, exportLongEdge: 4096 });
@@ -76,7 +76,25 @@ test('Skip in a retake applies the four defaults, touches nothing else, and retu
   await expect(app.button('Grid, 3×3')).toBeVisible();
   await expect(app.radio('Light')).toBeChecked();
   await expect(app.radio('4096 px')).toBeChecked();
+  await app.tap('Undo');
+  await expect(app.button('Grid, 2×3')).toBeVisible();
+  await expect(app.radio('Dark')).toBeChecked();
 });
+
+for (const way of [
+  ['Settings', 'Retake quiz'],
+  ['Settings', /^Grid/],
+  ['New collage'],
+  [/^Top nine/, 'Layout'],
+]) {
+  test(`Custom's steppers open in view after ${way.join(', ')}`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 360, height: 740 });
+    await app.open();
+    await app.tap(...way);
+    await app.choose('Custom');
+    await expect(app.button('More rows')).toBeInViewport({ ratio: 1 });
+  });
+}
 
 test('Delete all drafts says how many, and keeps the settings', async ({ app, page }) => {
   await app.open({ theme: 'amoled' });

@@ -1,6 +1,4 @@
 import { gridLayout } from '@/collage/grid';
-import { createSession } from '@/stores/editor/session';
-import { openNew, openStored } from '@/stores/editor/sessionInit';
 import { createRuntime } from '@/stores/runtime';
 
 import { cacheFile, createDisk, JPEG, mount, PNG } from './disk';
@@ -10,6 +8,7 @@ const PRESET = { layout: gridLayout({ rows: 2, cols: 2 }), aspect: '1:1', fit: '
 /** The app's real logic over fake services. Making another on the same disk is a restart. */
 export function createWorld(disk = createDisk(), mounted = mount(disk)) {
   const appStateListeners = new Set();
+  const backHandlers = new Set();
   const services = {
     ...mounted,
     picker: {
@@ -40,7 +39,10 @@ export function createWorld(disk = createDisk(), mounted = mount(disk)) {
     system: {
       newId: () => `id-${++disk.serial}`,
       now: jest.fn(() => new Date(2027, 0, 7, 9, 5, ++disk.serial)),
-      onBack: () => () => {},
+      onBack(handler) {
+        backHandlers.add(handler);
+        return () => backHandlers.delete(handler);
+      },
       onAppState(listener) {
         appStateListeners.add(listener);
         return () => appStateListeners.delete(listener);
@@ -60,27 +62,34 @@ export function createWorld(disk = createDisk(), mounted = mount(disk)) {
       size: file.size ?? null,
     }));
 
-  function edit(init = openNew(runtime, PRESET)) {
-    const session = createSession(runtime, init);
-    return { ...session, close: session.open(), state: session.store.getState };
-  }
+  const handle = (session) => ({
+    ...session,
+    close: runtime.sessions.close,
+    state: session.store.getState,
+  });
+  const edit = () => handle(runtime.sessions.openNew(PRESET));
 
   return {
     ...runtime,
     services,
+    pressBack: () => [...backHandlers].at(-1)(),
     setAppActive: (active) => appStateListeners.forEach((listener) => listener(active)),
     disk,
     picked,
     edit,
-    reopen: async (project) => edit(await openStored(runtime, project, project)),
+
+    async reopen({ id }, version = 'saved') {
+      await runtime.library.getState().open(id, version);
+      return handle(runtime.sessions.get(id));
+    },
 
     async saveDraft(name, photos = 2) {
       const session = edit();
       await session.importPhotos(picked(photos));
       await session.autoPlace();
-      await session.save(name);
+      const draft = await session.save(name);
       await session.close();
-      return session.state().project;
+      return draft;
     },
   };
 }

@@ -20,6 +20,7 @@ export class Driver {
 
   button = (name) => this.page.getByRole('button', { name, exact: true });
   radio = (name) => this.page.getByRole('radio', { name: new RegExp(`^${name}(,|$)`) });
+  slider = (name) => this.page.getByRole('slider', { name });
   text = (text) => this.page.locator('#root').getByText(text).filter({ visible: true });
   cell = (number) => this.button(new RegExp(`^Cell ${number},`));
   thumbnail = (number) => this.button(new RegExp(`^Photo ${number} of`));
@@ -51,9 +52,9 @@ export class Driver {
     await this.tap('Create');
   }
 
-  async pick(files) {
+  async pick(files, button = 'Add photos') {
     const opening = this.page.waitForEvent('filechooser');
-    await this.tap('Add photos', 'From this computer');
+    await this.tap(button, 'From this computer');
     const chooser = await opening;
     await chooser.setFiles(files);
   }
@@ -100,6 +101,14 @@ export class Driver {
         cells.map(({ ariaLabel }) => Number(/photo (\d+)$/.exec(ariaLabel)?.[1] ?? 0)),
       );
     await expect.poll(read).toEqual(photos);
+  }
+
+  async expectRing(testId, cell) {
+    const ring = this.page.getByTestId(testId);
+    await expect(ring).toHaveCSS('opacity', '1');
+    await expect(async () =>
+      expect(await ring.boundingBox()).toEqual(await this.cell(cell).boundingBox()),
+    ).toPass();
   }
 
   async enterName(name) {
@@ -149,9 +158,9 @@ export class Driver {
     });
   }
 
-  /** The pixels on screen. */
+  /** The pixels on screen, less any toast. */
   async look(locator = this.canvas) {
     await this.settle();
-    return decode(await locator.screenshot());
+    return decode(await locator.screenshot({ style: '[data-testid=toast] { display: none }' }));
   }
 }

@@ -1,15 +1,28 @@
 const STEPS = 8;
 
-async function centreOf(locator) {
+export async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
+
+const along = (from, to, share) => ({
+  x: from.x + (to.x - from.x) * share,
+  y: from.y + (to.y - from.y) * share,
+});
 
 /** A finger or a mouse, behind one interface. */
 export async function createPointer(page, kind) {
   const devtools = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const mouse = (type, at) =>
+    devtools.send('Input.dispatchMouseEvent', {
+      type,
+      ...at,
+      button: 'left',
+      buttons: type === 'mouseReleased' ? 0 : 1,
+      clickCount: 1,
+    });
   const device =
     kind === 'touch'
       ? {
@@ -18,43 +31,70 @@ export async function createPointer(page, kind) {
           up: () => touch('touchEnd'),
         }
       : {
-          down: ({ x, y }) => page.mouse.move(x, y).then(() => page.mouse.down()),
-          move: ({ x, y }) => page.mouse.move(x, y),
-          up: () => page.mouse.up(),
+          down: (at) => mouse('mousePressed', at),
+          move: (at) => mouse('mouseMoved', at),
+          up: (at) => mouse('mouseReleased', at),
         };
 
-  return {
-    async hold(locator, milliseconds = 800) {
-      await device.down(await centreOf(locator));
-      await page.waitForTimeout(milliseconds);
-      await device.up();
-    },
+  /** A point, or the middle of a control once it has stopped moving and can take a touch. */
+  async function aim(target) {
+    if ('x' in target) return target;
+    await target.hover();
+    return centreOf(target);
+  }
 
+  return {
     tap: (locator) => (kind === 'touch' ? locator.tap() : locator.click()),
 
-    /** Drags to another control, or by `[dx, dy]`. `meanwhile` runs before letting go. */
-    async drag(locator, target, meanwhile) {
-      const from = await centreOf(locator);
+    /** The second tap is not held up by the work that the first one causes. */
+    async doubleTap(locator, gap) {
+      const at = await aim(locator);
+      const tap = () => Promise.all([device.down(at), device.up(at)]);
+      await Promise.all([tap(), new Promise((resolve) => setTimeout(resolve, gap)).then(tap)]);
+    },
+
+    async hold(locator, milliseconds = 800) {
+      const at = await aim(locator);
+      await device.down(at);
+      await page.waitForTimeout(milliseconds);
+      await device.up(at);
+    },
+
+    /** Drags to another control, or by `[dx, dy]`, after holding for `hold` ms. `meanwhile` runs before letting go. */
+    async drag(start, target, { hold = 0, steps = STEPS, meanwhile } = {}) {
+      const from = await aim(start);
       const to = Array.isArray(target)
         ? { x: from.x + target[0], y: from.y + target[1] }
         : await centreOf(target);
       await device.down(from);
-      for (let step = 1; step <= STEPS; step += 1) {
-        await device.move({
-          x: from.x + ((to.x - from.x) * step) / STEPS,
-          y: from.y + ((to.y - from.y) * step) / STEPS,
-        });
-      }
+      if (hold) await page.waitForTimeout(hold);
+      for (let step = 1; step <= steps; step += 1) await device.move(along(from, to, step / steps));
       await meanwhile?.();
-      await device.up();
+      await device.up(to);
     },
 
-    async pinch(locator, from, to) {
-      const { x, y } = await centreOf(locator);
-      const fingers = (gap) => [-1, 1].map((side, id) => ({ id, x: x + (side * gap) / 2, y }));
-      await touch('touchStart', ...fingers(from));
-      for (let step = 1; step <= 2 * STEPS; step += 1)
-        await touch('touchMove', ...fingers(from + ((to - from) * step) / (2 * STEPS)));
+    /** A drag whose last stretch and release come at once, however busy the machine is. */
+    async swipe(start, [dx, dy]) {
+      const from = await aim(start);
+      const to = { x: from.x + dx, y: from.y + dy };
+      await device.down(from);
+      for (const distance of [20, 40, 60])
+        await device.move(along(from, to, distance / Math.hypot(dx, dy)));
+      await Promise.all([device.move(to), device.up(to)]);
+    },
+
+    /** Spreads two fingers from one gap to another, while their middle moves by `[dx, dy]`. */
+    async pinch(start, from, to, { by: [dx, dy] = [0, 0], steps = 2 * STEPS } = {}) {
+      const centre = await aim(start);
+      const fingers = (share) =>
+        [-1, 1].map((side, id) => ({
+          id,
+          x: centre.x + dx * share + (side * (from + (to - from) * share)) / 2,
+          y: centre.y + dy * share,
+        }));
+      await touch('touchStart', ...fingers(0));
+      for (let step = 1; step <= steps; step += 1)
+        await touch('touchMove', ...fingers(step / steps));
       await touch('touchEnd');
     },
   };

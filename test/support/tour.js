@@ -27,7 +27,7 @@ export async function tour(app, theme, stop) {
 
   await app.tap('New collage');
   await app.choose('Custom');
-  await stop('new-collage');
+  await visit('new-collage', 'More shapes');
   await visit('editor-empty', 'Create');
   await app.addSamples(7);
   await app.tap('Auto-place');
@@ -44,10 +44,15 @@ export async function tour(app, theme, stop) {
   await expect(app.dialog).toBeVisible();
   await stop('skipped');
 
-  await app.tap('OK', 'Layout');
+  await app.tap('OK', 'Auto-place', 'Close the gaps');
+  await visit('layout', 'Layout');
   await app.choose('2×2', 'Custom');
-  await stop('layout');
-  await visit('adjust', 'Cancel', 'Adjust');
+  await visit('layout-custom', 'More shapes');
+  await app.tap('Cancel', 'Style');
+  await app.choose('Sand');
+  await stop('style');
+  await visit('adjust', 'Apply', 'Adjust', 'Rotate');
+  await visit('adjust-cleared', 'Clear');
   await visit('adjust-swap', 'Swap');
   await app.tap('Done');
   await app.choose('Fit');
@@ -59,20 +64,23 @@ export async function tour(app, theme, stop) {
   );
   await visit('leave', 'Done', 'Back');
   await visit('name', 'Save draft');
-  await app.enterName(LONGEST_NAME);
+  await page.getByRole('textbox').fill(LONGEST_NAME);
+  await app.tap('Save', /^Options for/, 'Duplicate');
 
-  await visit('options', /^Options for/);
+  await visit('options', /^Options for .* \(2\)$/);
   await visit('delete', 'Delete');
-  await app.tap('Cancel', 'Settings');
+  await app.tap('Delete', 'Settings');
   await page.getByRole('switch').click();
   await stop('settings');
   await visit('settings-grid', /^Grid/);
   await visit('delete-all', 'Done', 'Delete all drafts');
   await visit('retake', 'Cancel', 'Retake quiz');
+  await visit('skipped-quiz', 'Skip');
 
   await reopen('?photos=denied&gallery=denied');
   await visit('denied-contrast', 'Add photos');
-  await visit('export-denied', 'Export');
+  await visit('export-denied', 'Export', 'Retry');
+  await visit('home-denied', 'Close', 'Back', 'Start from photos');
 
   await loseFirstCopy(page);
   await reopen();
@@ -85,4 +93,6 @@ export async function tour(app, theme, stop) {
   await reopen();
   await expect(app.dialog).toBeVisible();
   await stop('which-version');
+  await app.tap('Resume changes', 'Back', 'Discard');
+  await expect(app.button('New collage')).toBeVisible();
 }

@@ -1,33 +1,55 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Coverable } from '@/components/overlays/Coverable';
+import { useRuntime } from '@/context/runtime';
 import { SessionContext, useEditor, useSession } from '@/context/session';
 import { Editor } from '@/features/editor/components/Editor';
 import { confirmLeave } from '@/features/editor/flows/saving';
-import { useOpenSession } from '@/features/editor/hooks/useOpenSession';
 import { ExportCanvas } from '@/features/export/components/ExportCanvas';
+import { ExportSheet } from '@/features/export/components/ExportSheet';
 import { useExport } from '@/features/export/hooks/useExport';
 import { isDirty } from '@/stores/editor/state';
 
 import type { ScreenProps } from '../routes';
 
+interface GuardProps extends Pick<ScreenProps<'Editor'>, 'navigation'> {
+  exporting: boolean;
+}
+
 /** Stands in every way out: the arrow, Android's Back and the iOS swipe. */
-function LeaveGuard({ navigation }: Pick<ScreenProps<'Editor'>, 'navigation'>): null {
+function LeaveGuard({ navigation, exporting }: GuardProps): null {
   const session = useSession();
-  usePreventRemove(useEditor(isDirty), async ({ data }) => {
-    if (await confirmLeave(session)) navigation.dispatch(data.action);
+  const unsaved = useEditor((state) => state.saving || isDirty(state));
+  const asking = useRef(false);
+  usePreventRemove(unsaved || exporting, async ({ data }) => {
+    if (exporting || asking.current) return;
+    asking.current = true;
+    const leaving = await confirmLeave(session);
+    asking.current = false;
+    if (leaving) navigation.dispatch(data.action);
   });
   return null;
 }
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
-  const session = useOpenSession(route.params);
-  const exportCollage = useExport(session);
+  const { sessions } = useRuntime();
+  // Kept, because the screen is still on view for a moment after its session has closed.
+  const [session] = useState(() => sessions.get(route.params.projectId));
+  const exportFlow = useExport(session);
   return (
     <SessionContext value={session}>
-      <LeaveGuard navigation={navigation} />
-      <Editor onBack={navigation.goBack} onExport={exportCollage} />
+      <LeaveGuard navigation={navigation} exporting={exportFlow.visible} />
+      <Coverable covered={exportFlow.visible} style={styles.editor}>
+        <Editor onBack={navigation.goBack} onExport={exportFlow.open} />
+      </Coverable>
+      <ExportSheet {...exportFlow} />
       <ExportCanvas />
     </SessionContext>
   );
 }
+
+const styles = StyleSheet.create({
+  editor: { flex: 1, overflow: 'hidden' },
+});

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BASIC_ASPECTS } from '@/collage/model';
+import type { Setup } from '@/collage/model';
 import { defaultSetup, setupAsPreset } from '@/collage/settings';
 import { Button } from '@/components/Button';
 import { Page } from '@/components/Page';
-import { AspectPicker } from '@/components/pickers/AspectPicker';
+import { AspectSection } from '@/components/pickers/AspectPicker';
 import { FitPicker } from '@/components/pickers/FitPicker';
 import { GridPicker } from '@/components/pickers/GridPicker';
 import { ShapePreview } from '@/components/pickers/ShapePreview';
@@ -13,14 +13,18 @@ import { Section } from '@/components/Section';
 import { TitleBar } from '@/components/TopBar';
 import { useRuntime } from '@/context/runtime';
 import { t } from '@/i18n';
-import { openNew } from '@/stores/editor/sessionInit';
 
 import type { ScreenProps } from '../routes';
 
 export function NewCollageScreen({ navigation }: ScreenProps<'NewCollage'>): ReactElement {
   const runtime = useRuntime();
-  const [setup, setSetup] = useState(() => defaultSetup(runtime.settings.getState().settings));
-  const create = (): void => navigation.replace('Editor', openNew(runtime, setupAsPreset(setup)));
+  const [setup, setSetup] = useState<Setup>(() =>
+    defaultSetup(runtime.settings.getState().settings),
+  );
+  const create = (): void => {
+    const { projectId } = runtime.sessions.openNew(setupAsPreset(setup));
+    navigation.replace('Editor', { projectId });
+  };
   return (
     <>
       <TitleBar title={t('setup.title')} onBack={navigation.goBack} />
@@ -29,13 +33,7 @@ export function NewCollageScreen({ navigation }: ScreenProps<'NewCollage'>): Rea
         <Section title={t('setup.grid')}>
           <GridPicker value={setup} onChange={(grid) => setSetup({ ...setup, ...grid })} />
         </Section>
-        <Section title={t('setup.aspect')}>
-          <AspectPicker
-            options={BASIC_ASPECTS}
-            value={setup.aspect}
-            onChange={(aspect) => setSetup({ ...setup, aspect })}
-          />
-        </Section>
+        <AspectSection value={setup.aspect} onChange={(aspect) => setSetup({ ...setup, aspect })} />
         <Section title={t('setup.fit')}>
           <FitPicker value={setup.fit} onChange={(fit) => setSetup({ ...setup, fit })} />
         </Section>

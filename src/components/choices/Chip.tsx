@@ -14,21 +14,17 @@ interface Props {
   title: string;
   name?: string;
   chosen: boolean;
+  repeatable?: boolean;
   onPress(): void;
   glyph(color: string): ReactNode;
 }
 
-export function Chip({ title, name = title, chosen, onPress, glyph }: Props): ReactElement {
+export function Chip({ title, name = title, chosen, glyph, ...press }: Props): ReactElement {
   const styles = useStyles();
   const tone = chosen ? 'onAccent' : 'muted';
   const color = usePalette()[tone];
   return (
-    <Choice
-      name={name}
-      chosen={chosen}
-      onPress={onPress}
-      style={[styles.chip, chosen && styles.chosen]}
-    >
+    <Choice name={name} chosen={chosen} {...press} style={[styles.chip, chosen && styles.chosen]}>
       <View style={styles.glyph}>{glyph(color)}</View>
       <Text variant="note" weight={chosen ? 'semibold' : 'medium'} tone={tone}>
         {title}
@@ -39,9 +35,11 @@ export function Chip({ title, name = title, chosen, onPress, glyph }: Props): Re
 
 const useStyles = themed((colors) => ({
   chip: {
+    minWidth: 52,
     alignItems: 'center',
     gap: SPACE.xs,
-    paddingVertical: 9,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 7,
     borderRadius: RADIUS.md,
     backgroundColor: colors.fill,
   },

@@ -13,5 +13,5 @@ export function Choice({
   chosen,
   ...rest
 }: PressProps & { name: string; chosen: boolean }): ReactElement {
-  return <Press role="radio" aria-label={name} aria-checked={chosen} {...rest} />;
+  return <Press repeatable role="radio" aria-label={name} aria-checked={chosen} {...rest} />;
 }

@@ -33,7 +33,7 @@ export interface PictureProps extends ImageProps {
 }
 
 /** Apart from the geometry, because iOS loads an image again whenever any of its props changes. */
-const CellImage = memo(function CellImage({
+export const CellImage = memo(function CellImage({
   cell,
   source,
   onShown,
@@ -47,7 +47,6 @@ const CellImage = memo(function CellImage({
       contentFit={source.cut ? 'fill' : 'cover'}
       placeholderContentFit="cover"
       cachePolicy={source.cut ? 'none' : 'memory'}
-      loading="eager"
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       onDisplay={() => onShown?.(cell)}

@@ -4,7 +4,7 @@ import type { Orientation, Rect, Size } from '@/collage/model';
 import { turnedSize } from '@/collage/orientation';
 import { scaleRect, shortEdgeOf } from '@/collage/rect';
 import { previewSize } from '@/collage/renditions';
-import type { Picture } from '@/collage/scene';
+import { enlargementOf, type Picture } from '@/collage/scene';
 
 type Transform = [
   { translateX: number },
@@ -28,9 +28,8 @@ const LEAST_EDGE = 16;
  * changes, so it grows in steps of √2 and a transform does the rest.
  */
 export function imageSize(picture: Picture): Size {
-  const { photo, region, rect } = picture;
-  const scale = Math.max(rect.width / region.width, rect.height / region.height);
-  const stepped = 2 ** (Math.ceil(2 * Math.log2(shortEdgeOf(photo) * scale)) / 2);
+  const { photo } = picture;
+  const stepped = 2 ** (Math.ceil(2 * Math.log2(shortEdgeOf(photo) * enlargementOf(picture))) / 2);
   const most = shortEdgeOf(previewSize(photo)) / PixelRatio.get();
   const factor = Math.max(LEAST_EDGE, Math.min(stepped, most)) / shortEdgeOf(photo);
   return {

@@ -8,7 +8,8 @@ import { themed } from '@/context/theme';
 import { useMotion } from '@/hooks/useMotion';
 
 import { cardSurface } from '../surfaces';
-import { Layer, OverlayContext } from './Layer';
+import { OverlayContext } from './Overlay';
+import { Scrim } from './Scrim';
 import { Title } from './Title';
 
 const SPRING = {
@@ -24,15 +25,17 @@ interface Props {
   buttons: ReactNode;
   /** A field inside takes the focus itself. */
   hasField?: boolean;
+  /** For one that appears by itself, perhaps under a tap that was meant for the screen. */
+  persistent?: boolean;
 }
 
-export function Dialog({ title, children, buttons, hasField }: Props): ReactElement {
+export function Dialog({ title, children, buttons, hasField, persistent }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { dismiss } = use(OverlayContext);
   const spring = useMotion(SPRING);
   return (
-    <Layer>
+    <Scrim persistent={persistent}>
       <KeyboardAvoidingView behavior="padding" style={styles.centre}>
         <Animated.View
           role="dialog"
@@ -54,10 +57,10 @@ export function Dialog({ title, children, buttons, hasField }: Props): ReactElem
             </Title>
             {children}
           </ScrollView>
-          <View style={styles.buttons}>{buttons}</View>
+          <View style={buttons ? styles.buttons : styles.foot}>{buttons}</View>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Layer>
+    </Scrim>
   );
 }
 
@@ -78,5 +81,6 @@ const useStyles = themed((colors) => ({
     boxShadow: SHADOW.floating,
   },
   body: { padding: 20, paddingBottom: 0, gap: SPACE.sm },
+  foot: { height: SPACE.lg },
   buttons: { padding: 20, paddingBottom: SPACE.md, gap: SPACE.sm },
 }));

@@ -1,46 +1,37 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/context/runtime';
-import { isCovered, overlayStore } from '@/stores/overlays';
+import { overlayStore } from '@/stores/overlays';
+import { progressStore } from '@/stores/progress';
 
-import { lastPressed } from '../Press';
-import { OverlayContext } from './Layer';
-import { ToastView } from './ToastView';
+import { Coverable } from './Coverable';
+import { DoubleTapShield } from './DoubleTapShield';
+import { Overlay } from './Overlay';
+import { ProgressDialog } from './ProgressDialog';
+import { Toasts } from './Toasts';
 
 /**
- * Draws sheets, dialogs and the toast over the screens. They are plain views, because on iOS the
+ * Draws dialogs, progress and toasts over the screens. They are plain views, because on iOS the
  * picker and the share sheet fail to appear over a Modal that is closing.
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const { system } = useRuntime();
-  const state = useStore(overlayStore);
-  const covered = isCovered(state);
-  const present = state.overlays.length > 0;
-  const opener = useRef(lastPressed());
-
-  // One overlay may lead to another, so the opener is noted only when the first one appears.
-  useEffect(() => {
-    if (present) opener.current = lastPressed();
-  }, [present]);
-
-  useEffect(() => {
-    const control = opener.current.current;
-    if (!covered && control) system.focus(control);
-  }, [covered, system]);
-
+  const overlays = useStore(overlayStore, (state) => state.overlays);
+  const waiting = useStore(progressStore, ({ slow }) => slow);
+  const front = overlays.find(({ open }) => open);
   return (
     <>
-      <View style={styles.screens} aria-hidden={covered} inert={covered} collapsable={false}>
+      <Coverable covered={waiting || !!front} style={styles.screens}>
         {children}
-      </View>
-      {state.overlays.map((overlay) => (
-        <OverlayContext key={overlay.id} value={overlay}>
-          {overlay.content}
-        </OverlayContext>
+      </Coverable>
+      <ProgressDialog />
+      {overlays.map(({ id, content, dismiss }) => (
+        <Overlay key={id} visible={id === front?.id} onDismiss={dismiss}>
+          {content}
+        </Overlay>
       ))}
-      <ToastView overBar={covered} />
+      <Toasts />
+      <DoubleTapShield />
     </>
   );
 }

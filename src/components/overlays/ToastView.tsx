@@ -1,14 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { COLUMN_WIDTH, SHADOW, SPACE } from '@/constants/metrics';
 import { useRuntime } from '@/context/runtime';
 import { themed } from '@/context/theme';
 import { useMotion } from '@/hooks/useMotion';
-import { hideToast, toastStore, type Toast } from '@/stores/toast';
+import { hideToast, isError, type Toast } from '@/stores/toast';
 
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
@@ -23,30 +21,21 @@ const DROP = {
   from: { opacity: 0, transform: [{ translateY: -12 }] },
   to: { opacity: 1, transform: [{ translateY: 0 }] },
 };
-const BELOW_BAR = 72;
 
-/** It keeps clear of the top bar's buttons, unless an overlay has put them out of use anyway. */
-export function ToastView({ overBar }: { overBar: boolean }): ReactElement | null {
+export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const { system } = useRuntime();
-  const { toast } = useStore(toastStore);
-  const { top } = useSafeAreaInsets();
   const drop = useMotion(DROP);
 
   useEffect(() => {
-    if (!toast) return;
     system.announce([toast.text, toast.detail].filter(Boolean).join('. '));
-    const timer = setTimeout(
-      () => hideToast(toast),
-      toast.action || toast.kind === 'error' ? 6000 : 2500,
-    );
+    const timer = setTimeout(() => hideToast(toast), toast.action || isError(toast) ? 6000 : 2500);
     return () => clearTimeout(timer);
   }, [system, toast]);
 
-  if (!toast) return null;
   return (
-    <View style={[styles.lane, { top: top + (overBar ? SPACE.sm : BELOW_BAR) }]}>
-      <Animated.View testID="toast" style={[styles.toast, drop]}>
+    <View style={styles.lane}>
+      <Animated.View style={[styles.toast, drop]}>
         <View style={styles.message}>
           <Icon name={ICONS[toast.kind]} size={18} tone="onInverse" />
           <View style={styles.words}>
@@ -77,9 +66,6 @@ export function ToastView({ overBar }: { overBar: boolean }): ReactElement | nul
 // Only its button takes a tap; the rest lets taps through to the screen.
 const useStyles = themed((colors) => ({
   lane: {
-    position: 'absolute',
-    left: SPACE.md,
-    right: SPACE.md,
     flexDirection: 'row',
     justifyContent: 'center',
     pointerEvents: 'box-none',

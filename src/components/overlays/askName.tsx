@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, TextInput, View } from 'react-native';
+import { Keyboard, Platform, TextInput, View } from 'react-native';
 
 import { MAX_NAME_LENGTH, nameLength, nameProblem } from '@/collage/names';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { TYPE } from '@/constants/type';
-import { useRuntime } from '@/context/runtime';
 import { themed, usePalette } from '@/context/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
 import { showOverlay } from '@/stores/overlays';
 
@@ -13,6 +13,10 @@ import { Button } from '../Button';
 import { EvenRow } from '../EvenRow';
 import { Text } from '../Text';
 import { Dialog } from './Dialog';
+
+// On Android `focus()` can come before the field is attached, and then brings up no keyboard. On
+// iOS `autoFocus` skips `selectTextOnFocus`.
+const AUTO_FOCUS = Platform.OS === 'android';
 
 interface Prompt {
   title: string;
@@ -28,17 +32,15 @@ function NamePrompt({
 }: Prompt & { close(name?: string): void }): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
-  const { system } = useRuntime();
   const [name, setName] = useState(suggestion);
   const problem = nameProblem(name);
 
-  useEffect(() => {
-    if (problem) system.announce(t(`name.${problem}`));
-  }, [problem, system]);
+  useAnnouncement(problem && t(`name.${problem}`));
 
-  // Not `autoFocus`, which on iOS skips `selectTextOnFocus`.
   const field = useRef<TextInput>(null);
-  useEffect(() => field.current?.focus(), []);
+  useEffect(() => {
+    if (!AUTO_FOCUS) field.current?.focus();
+  }, []);
 
   const submit = (): void => {
     if (problem) return;
@@ -71,6 +73,7 @@ function NamePrompt({
         onChangeText={setName}
         onSubmitEditing={submit}
         ref={field}
+        autoFocus={AUTO_FOCUS}
         selectTextOnFocus
         autoComplete="off"
         enterKeyHint="done"

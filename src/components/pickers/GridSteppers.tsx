@@ -26,6 +26,7 @@ export function GridSteppers({ value: { rows, cols }, onChange }: ChoiceProps<Gr
     return (
       <IconButton
         round
+        repeatable
         icon={by > 0 ? 'plus' : 'minus'}
         label={t(`setup.${axis}.${by > 0 ? 'more' : 'fewer'}`)}
         disabled={!isValidGrid(next)}

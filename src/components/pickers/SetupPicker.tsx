@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BASIC_ASPECTS, type BasicAspect, type Setup } from '@/collage/model';
+import type { BasicAspect, Setup } from '@/collage/model';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { useCompact } from '@/hooks/useCompact';
 
-import { AspectPicker } from './AspectPicker';
+import { BasicAspectPicker } from './AspectPicker';
 import { FitPicker } from './FitPicker';
 import { GridPicker } from './GridPicker';
 import { ShapePreview } from './ShapePreview';
@@ -31,8 +31,7 @@ export function SetupPicker({
       {part === 'grid' ? (
         <GridPicker value={value} onChange={(grid) => onChange({ ...value, ...grid })} />
       ) : (
-        <AspectPicker
-          options={BASIC_ASPECTS}
+        <BasicAspectPicker
           value={value.aspect}
           onChange={(aspect) => onChange({ ...value, aspect })}
         />

@@ -10,8 +10,10 @@ export const common = {
     ok: 'OK',
     openSettings: 'Open settings',
     pixels: '{{value}} px',
+    progress: '{{done}} of {{total}}',
     retry: 'Retry',
     save: 'Save',
+    undo: 'Undo',
   },
   crash: {
     title: 'Something went wrong',

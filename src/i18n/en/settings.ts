@@ -14,6 +14,7 @@ export const settings = {
     deleteAllTitle_one: 'Delete {{count}} draft?',
     deleteAllTitle_other: 'Delete all {{count}} drafts?',
     deleteAllBody: 'Unsaved work goes too. Your settings and the photos in your gallery stay.',
+    deletingAll: 'Deleting all drafts',
     deletedAll: 'All drafts deleted',
     nothingToDelete: 'There are no drafts to delete',
     notSaved: 'This setting applies until you close Dozen.',

@@ -12,6 +12,7 @@ export const setup = {
     rows: { title: 'Rows', more: 'More rows', fewer: 'Fewer rows' },
     cols: { title: 'Columns', more: 'More columns', fewer: 'Fewer columns' },
     aspect: 'Aspect ratio',
+    moreShapes: 'More shapes',
     fit: 'Fit mode',
     spacing: 'Cell spacing',
     preview: 'Preview: {{shape}}',
@@ -40,6 +41,7 @@ export const setup = {
   quiz: {
     step: 'Step {{step}} of {{total}}',
     skip: 'Skip',
+    skipped: 'Defaults restored',
     next: 'Next',
     finish: 'Finish',
     grid: {

@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 
-import { renditionNames } from '@/collage/renditions';
 import { parseObject } from '@/collage/schema';
 import { DEFAULT_SETTINGS, readSettings } from '@/collage/settings';
 
@@ -8,19 +7,19 @@ import { diagnose } from '../disk';
 import { ignore } from '../failure';
 import type { Services } from '../types';
 import { createDrafts } from './drafts';
-import { listingOf } from './listing';
+import { listingOf, storedProjectOf } from './listing';
 import { createRecords } from './records';
 import { tidyProject } from './tidy';
 import type { Storage } from './types';
 
-export type { Recovery, DraftListing, Storage } from './types';
+export type { DraftListing, Recovery, ReportProgress, Storage, StoredProject } from './types';
 
 const SETTINGS_KEY = 'dozen/settings';
 const SETTINGS_VERSION = 1;
 
-/** The real storage: every call goes through one queue, so none sees another half done. */
+/** The real storage: every read and change of a record goes through one queue, so none sees another half done. */
 export function createStorage(services: Services): Storage {
-  const { keyValue, files, imaging, system } = services;
+  const { keyValue, files, imaging } = services;
   const records = createRecords(keyValue);
   const drafts = createDrafts(services, records);
   const inTurn = pLimit(1);
@@ -64,30 +63,22 @@ export function createStorage(services: Services): Storage {
       }),
 
     list: () => queued(async () => listingOf(await records.readAll())),
-    find: (id) => queued(async () => listingOf([await records.read(id)])),
-    save: (project, name) => queued(() => drafts.save(project, name)),
+    find: (id) => queued(async () => storedProjectOf(await records.read(id))),
+    save: (...input) => queued(() => drafts.save(...input)),
     rename: (id, name) => queued(() => drafts.rename(id, name)),
-    duplicate: (id) => queued(() => drafts.duplicate(id)),
+    duplicate: (id, report) => queued(() => drafts.duplicate(id, report)),
     remove: (id) => queued(() => drafts.remove(id)).then(clearCaches),
-    removeAll: () =>
+    removeAll: (report) =>
       queued(async () => {
-        for (const id of await everyId()) await drafts.remove(id);
+        const ids = [...(await everyId())];
+        for (const [done, id] of ids.entries()) {
+          report?.(done, ids.length);
+          await drafts.remove(id);
+        }
       }).then(clearCaches),
 
-    keepRecovery: (project) =>
-      queued(() =>
-        records.write('recovery', { ...project, updatedAt: system.now().toISOString() }),
-      ),
+    keepRecovery: (project) => queued(() => drafts.keepRecovery(project)),
     dropRecovery: (id) => queued(() => records.erase('recovery', id)),
-
-    async locatePhoto(projectId, photo) {
-      const names = renditionNames(photo);
-      const [copy, preview, thumb] = await Promise.all(
-        [names.copy, names.preview, names.thumb].map((name) => files.locate(projectId, name)),
-      );
-      return copy && preview && thumb ? { copy, preview, thumb } : null;
-    },
-    locateThumb: (projectId, photo) => files.locate(projectId, renditionNames(photo).thumb),
 
     hold(id) {
       held.push(id);

@@ -42,11 +42,20 @@ export function opened(parsed: ParsedRecord | null): Project {
 }
 
 export function createRecords(keyValue: KeyValue): Records {
-  const readOne = (kind: Kind, id: string): Promise<ParsedRecord | null> =>
-    keyValue.get(keyOf(kind, id)).then(
-      (text) => (text === null ? null : decodeRecord(id, text)),
-      () => unopenable(id, 'unreadable'),
-    );
+  /** Each draft's name when it was last read or written, which stays taken if a read fails. */
+  const names = new Map<string, string | null>();
+
+  async function readOne(kind: Kind, id: string): Promise<ParsedRecord | null> {
+    const key = keyOf(kind, id);
+    try {
+      const text = await keyValue.get(key).catch(() => keyValue.get(key));
+      const parsed = text === null ? null : decodeRecord(id, text);
+      names.set(key, parsed?.name ?? null);
+      return parsed;
+    } catch {
+      return { ...unopenable(id, 'unreadable'), name: names.get(key) ?? null };
+    }
+  }
 
   async function read(id: string): Promise<Pair> {
     return { draft: await readOne('draft', id), recovery: await readOne('recovery', id) };
@@ -80,6 +89,7 @@ export function createRecords(keyValue: KeyValue): Records {
       // A record that could not be read back must never replace one that can.
       if (!isProject(decodeRecord(project.id, text))) throw new Error('Refused an invalid record');
       await keyValue.set(keyOf(kind, project.id), text);
+      names.set(keyOf(kind, project.id), project.name);
     },
 
     erase: (kind, id) => keyValue.remove(keyOf(kind, id)),

@@ -16,7 +16,9 @@ export async function tidyProject(records: Records, files: Files, id: string): P
   if ((draft && !isProject(draft)) || (recovery && !isProject(recovery))) return;
 
   const kept = draft ? [draft] : [];
-  if (recovery && !isStale(pair) && holdsWork(recovery, draft)) kept.push(recovery);
+  // A record with no work in it still says which project to reopen after an interrupted pick.
+  if (recovery && !isStale(pair) && (holdsWork(recovery, draft) || recovery.pending?.picking))
+    kept.push(recovery);
   else if (recovery) await records.erase('recovery', id);
 
   if (kept.length === 0) {

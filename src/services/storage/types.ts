@@ -1,6 +1,5 @@
-import type { Photo, Project } from '@/collage/model';
+import type { Project } from '@/collage/model';
 import type { ParsedRecord } from '@/collage/record';
-import type { Renditions } from '@/collage/renditions';
 import type { Settings } from '@/collage/settings';
 
 export interface Recovery {
@@ -16,27 +15,34 @@ export interface DraftListing {
   recoveries: Recovery[];
 }
 
+export interface StoredProject {
+  draft: ParsedRecord | null;
+  recovery: Recovery | null;
+  /** Why the draft's unsaved work cannot be opened, if an update or a later read might open it. */
+  recoveryProblem: 'newer' | 'unreadable' | null;
+}
+
+export type ReportProgress = (done: number, total: number) => void;
+
 /** Everything the app keeps. A call that fails rejects with a `Failure` and leaves the earlier state. */
 export interface Storage {
   loadSettings(): Promise<Settings>;
   saveSettings(changes: Partial<Settings>): Promise<void>;
 
   list(): Promise<DraftListing>;
-  /** The listing of one project. */
-  find(id: string): Promise<DraftListing>;
-  /** Writes one record and copies no photo. A name that is taken gets a suffix. */
-  save(project: Project, name: string): Promise<Project>;
+  find(id: string): Promise<StoredProject>;
+  /**
+   * Writes one record and copies no photo. A name that is taken gets a suffix. Resolves with null
+   * if `signal` aborts before the write begins.
+   */
+  save(project: Project, name: string, signal?: AbortSignal): Promise<Project | null>;
   rename(id: string, name: string): Promise<Project>;
-  duplicate(id: string): Promise<Project>;
+  duplicate(id: string, report?: ReportProgress): Promise<Project>;
   remove(id: string): Promise<void>;
-  removeAll(): Promise<void>;
+  removeAll(report?: ReportProgress): Promise<void>;
 
   keepRecovery(project: Project): Promise<void>;
   dropRecovery(id: string): Promise<void>;
-
-  /** Where a photo's files are, or null if any is missing. */
-  locatePhoto(projectId: string, photo: Photo): Promise<Renditions | null>;
-  locateThumb(projectId: string, photo: Photo): Promise<string | null>;
 
   /** Shields an open project from tidying. The returned function lets go, and tidies it. */
   hold(id: string): () => Promise<void>;

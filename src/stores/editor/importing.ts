@@ -1,108 +1,117 @@
-import { fillSlot, importLimit, reserveSlots, purgeSlot } from '@/collage/workspace';
+import { createAutoLayout, type AutoLayout } from '@/collage/autoLayout';
+import { UNKNOWN_SIZE } from '@/collage/fitting';
+import type { Photo } from '@/collage/model';
+import { layOut, type Picture } from '@/collage/scene';
+import {
+  collageOf,
+  fillSlot,
+  importLimit,
+  purgeSlot,
+  reserveSlots,
+  rewriteCollage,
+  type Workspace,
+} from '@/collage/workspace';
 import { t } from '@/i18n';
-import { diagnose } from '@/services/disk';
 import { asFailure, type Failure } from '@/services/failure';
 import { importPhoto } from '@/services/importPhoto';
+import type { Tiles } from '@/services/tiles';
 import type { PickedPhoto } from '@/services/types';
 
 import type { Runtime } from '../runtime';
-import type { EditorStore } from './state';
+import type { Editing } from './editing';
+import { withWorkspace, type EditorStore } from './state';
 
-interface Skipped {
+export interface Skipped {
   name: string;
   failure: Failure;
 }
 
 export interface Importing {
-  /** Opens the picker, if it may, and resolves with what was picked. */
-  pick(): Promise<PickedPhoto[]>;
-  /** Puts photos in the strip, and resolves with those that could not be. */
-  importPhotos(picked: PickedPhoto[]): Promise<Skipped[]>;
-  recheckAccess(): Promise<void>;
+  /**
+   * Puts photos in the strip, and resolves with those that could not be. With `autoLayout` they
+   * also take over the canvas, in the layout that fits them best.
+   */
+  importPhotos(picked: PickedPhoto[], options?: { autoLayout: boolean }): Promise<Skipped[]>;
 }
 
-interface ImportDeps {
-  notify(text: string): void;
-  beforePicker(): Promise<void>;
+interface ImportDeps
+  extends Pick<Runtime, 'files' | 'decodeQueue' | 'system'>, Pick<Editing, 'notify'> {
+  tiles: Tiles;
+  longEdge: number;
   closed: AbortSignal;
 }
 
-export function createImporting(
-  store: EditorStore,
-  { picker, files, decodeQueue, system }: Runtime,
-  { notify, beforePicker, closed }: ImportDeps,
-): Importing {
+export function createImporting(store: EditorStore, deps: ImportDeps): Importing {
+  const { files, decodeQueue, system, notify, tiles, longEdge, closed } = deps;
   const { getState, setState } = store;
 
-  async function importOne(picked: PickedPhoto, id: string): Promise<Failure | null> {
+  const pictureOf = (photo: Photo): Picture | undefined =>
+    layOut({ collage: collageOf(getState().workspace), photos: [photo] }, longEdge).pictures[0];
+
+  async function importOne(
+    picked: PickedPhoto,
+    id: string,
+    autoLayout?: AutoLayout,
+  ): Promise<Failure | null> {
+    const refitted = (photo: Photo | null): Workspace =>
+      autoLayout
+        ? rewriteCollage(getState().workspace, autoLayout.update(id, photo))
+        : getState().workspace;
     try {
-      const { photo, uris } = await importPhoto(files, decodeQueue, {
+      const job = {
         picked,
         id,
-        folder: getState().project.id,
+        folder: getState().info.id,
         signal: closed,
-      });
-      setState((state) => ({
-        workspace: fillSlot(state.workspace, photo),
-        uris: { ...state.uris, [id]: uris },
-      }));
+        tile: { tiles, pictureOf },
+      };
+      const { photo, uris } = await importPhoto(files, decodeQueue, job);
+      const before = getState();
+      const workspace = fillSlot(refitted(photo), photo);
+      setState({ ...withWorkspace(before, workspace), uris: { ...before.uris, [id]: uris } });
+      if (workspace.slots.length < before.workspace.slots.length)
+        notify(t('importing.removalFinal'));
       return null;
     } catch (error) {
-      setState(({ workspace }) => ({ workspace: purgeSlot(workspace, id) }));
+      // Once the editor has closed, nobody would see the new layout.
+      const workspace = closed.aborted ? getState().workspace : refitted(null);
+      setState(withWorkspace(getState(), purgeSlot(workspace, id)));
       return asFailure(error);
     }
   }
 
   return {
-    async pick() {
-      if (getState().picking) return [];
-      const room = importLimit(getState().workspace);
-      // To the system picker, a limit of 0 would mean no limit.
-      if (room === 0) {
-        notify(t('importing.stripFull'));
-        return [];
-      }
-      setState({ picking: true });
-      try {
-        const granted = await picker.requestAccess();
-        setState({ accessDenied: !granted });
-        if (!granted) {
-          system.announce(t('importing.denied'));
-          return [];
-        }
-        await beforePicker();
-        return await picker.pick(room);
-      } catch (error) {
-        throw await diagnose(files, error, 'picker');
-      } finally {
-        setState({ picking: false });
-      }
-    },
-
-    async importPhotos(all) {
+    async importPhotos(all, options) {
       if (all.length === 0) return [];
+      const state = getState();
       const jobs = all
-        .slice(0, importLimit(getState().workspace))
+        .slice(0, importLimit(state.workspace))
         .map((picked) => ({ picked, id: system.newId() }));
-      const workspace = reserveSlots(
-        getState().workspace,
+      const reserved = reserveSlots(
+        state.workspace,
         jobs.map(({ id }) => id),
       );
-      setState({ workspace, notice: null });
+      const autoLayout = options?.autoLayout
+        ? createAutoLayout(
+            new Map(jobs.map(({ id, picked }) => [id, picked.size ?? UNKNOWN_SIZE])),
+            collageOf(reserved).aspect,
+          )
+        : undefined;
+      setState({
+        workspace: autoLayout ? rewriteCollage(reserved, autoLayout.start) : reserved,
+        scrollTarget: jobs[0] ? { photoId: jobs[0].id } : null,
+        notice: null,
+      });
       if (jobs.length < all.length) {
-        notify(
-          importLimit(workspace) === 0
-            ? t('importing.stripFull')
-            : t('importing.capped', { count: jobs.length }),
-        );
+        const why = t(importLimit(reserved) === 0 ? 'importing.stripFull' : 'importing.capped');
+        notify(`${t('importing.leftOut', { count: all.length - jobs.length })} ${why}`);
       }
 
       const results = await Promise.all(
         jobs.map(async ({ picked, id }, index): Promise<Skipped[]> => {
-          const failure = await importOne(picked, id);
-          return failure
-            ? [{ name: picked.name ?? t('importing.unnamedFile', { photo: index + 1 }), failure }]
-            : [];
+          const failure = await importOne(picked, id, autoLayout);
+          const name = picked.name ?? t('importing.unnamedFile', { photo: index + 1 });
+          return failure ? [{ name, failure }] : [];
         }),
       );
       if (closed.aborted) return [];
@@ -110,10 +119,6 @@ export function createImporting(
       const count = jobs.length - skipped.length;
       if (count > 0) system.announce(t('done.added', { count }));
       return skipped;
-    },
-
-    async recheckAccess() {
-      if (getState().accessDenied) setState({ accessDenied: !(await picker.hasAccess()) });
     },
   };
 }

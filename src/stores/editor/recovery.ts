@@ -1,3 +1,4 @@
+import { importingIds } from '@/collage/workspace';
 import { t } from '@/i18n';
 import type { Storage } from '@/services/storage';
 
@@ -6,57 +7,72 @@ import { currentProject, isDirty, type EditorStore } from './state';
 
 /** Counted from the first change, not the last, so that steady editing cannot put it off. */
 const WRITE_DELAY_MS = 300;
+const RETRY_DELAY_MS = 3000;
 
-/** Keeps a project's recovery record in step with the editor. */
+/** Keeps a project's recovery record in step with the editor, trying again until a write succeeds. */
 interface RecoveryKeeper {
-  /** Follows the editor until the returned function is called. */
-  watch(): () => void;
   /** Writes now what would have been written in a moment. */
   flush(): Promise<void>;
-  /** Writes now. While the picker is open there is always a record, so a pick finds its project. */
+  /** Writes now. While the picker is open there is always a record, which says so. */
   write(): Promise<void>;
-  /** Removes the record and writes no more. */
+  /** Flushes, and writes no more. */
+  stop(): Promise<void>;
+  /** Removes the record, and writes no more. */
   abandon(): Promise<void>;
 }
 
 export function createRecoveryKeeper(store: EditorStore, storage: Storage): RecoveryKeeper {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let abandoned = false;
+  let stopped = false;
   let failing = false;
+
+  function schedule(delay: number): void {
+    if (!stopped) timer ??= setTimeout(() => void write(), delay);
+  }
 
   async function write(): Promise<void> {
     clearTimeout(timer);
     timer = undefined;
-    if (abandoned) return;
+    if (stopped) return;
     const state = store.getState();
+    const { picking, workspace, info } = state;
     const dirty = isDirty(state);
+    const imports = importingIds(workspace).length;
+    const pending = picking || imports > 0 ? { picking, imports } : undefined;
     try {
-      if (dirty || state.picking) await storage.keepRecovery(currentProject(state));
-      else await storage.dropRecovery(state.project.id);
+      if (dirty || pending) await storage.keepRecovery({ ...currentProject(state), pending });
+      else await storage.dropRecovery(info.id);
       failing = false;
     } catch (error) {
-      // Said once, and only when there is work at stake.
-      if (dirty && !failing) showFailure(error, t('saving.recoveryFailed'));
+      // Said once, and only while there is work at stake in an open editor.
+      if (dirty && !failing && !stopped) showFailure(error, t('saving.recoveryFailed'));
       failing = dirty;
+      schedule(RETRY_DELAY_MS);
     }
   }
 
+  async function flush(): Promise<void> {
+    if (timer !== undefined || failing) await write();
+  }
+
+  store.subscribe(({ workspace, saved, picking }, before) => {
+    if (workspace !== before.workspace || saved !== before.saved || picking !== before.picking)
+      schedule(WRITE_DELAY_MS);
+  });
+
   return {
-    watch: () =>
-      store.subscribe((state, before) => {
-        if (state.workspace === before.workspace && state.saved === before.saved) return;
-        timer ??= setTimeout(() => void write(), WRITE_DELAY_MS);
-      }),
-
-    async flush() {
-      if (timer !== undefined || failing) await write();
-    },
-
+    flush,
     write,
 
+    stop() {
+      const flushed = flush();
+      stopped = true;
+      return flushed;
+    },
+
     abandon() {
-      abandoned = true;
-      return storage.dropRecovery(store.getState().project.id);
+      stopped = true;
+      return storage.dropRecovery(store.getState().info.id);
     },
   };
 }

@@ -1,5 +1,8 @@
 import type { StoreApi } from 'zustand';
 
+import { contentOf, isImporting } from '@/collage/workspace';
+import { t } from '@/i18n';
+import { ignore } from '@/services/failure';
 import { createTiles } from '@/services/tiles';
 
 import type { Runtime } from '../runtime';
@@ -7,77 +10,107 @@ import { until } from '../until';
 import { createEditing, type Editing } from './editing';
 import { createExportStore, type ExportState } from './exporting';
 import { createImporting, type Importing } from './importing';
+import { createPanels, type Panels } from './panels';
+import { createPicking, type Picking } from './picking';
+import { createPlacing, type Placing } from './placing';
 import { precutTiles } from './precutTiles';
 import { createRecoveryKeeper } from './recovery';
-import type { SessionInit } from './sessionInit';
-import { createEditorStore, currentProject, importsDone, type EditorStore } from './state';
+import { createSaving, type Saving } from './saving';
+import { createEditorStore, type EditorStore, type SessionInit } from './state';
+
+export type SessionDeps = Omit<Runtime, 'library' | 'sessions'>;
 
 /** One open project: its state, and everything that can be done to it. */
-export interface Session extends Editing, Importing {
+export interface Session extends Editing, Placing, Panels, Picking, Importing, Saving {
+  projectId: string;
   store: EditorStore;
   exporting: StoreApi<ExportState>;
   /** The export's long edge, in whose pixels the preview is laid out too. */
   longEdge: number;
-  save(name: string): Promise<void>;
+  /** Aborts when the session closes. */
+  closed: AbortSignal;
+  /** For a preview that will not draw: makes it again, or else marks the photo missing. */
+  restorePhoto(photoId: string): Promise<void>;
+  /** Drops the unsaved work, and with it a Save that has not begun to write. */
   discard(): Promise<void>;
   /** Writes unsaved work to the recovery record without waiting. */
   flush(): Promise<void>;
-  /** Starts the background work. The returned function ends the session, keeping unsaved work. */
-  open(): () => Promise<void>;
+  /** Stops all work and keeps what is unsaved. From this call on, no further record is queued. */
+  close(): Promise<void>;
 }
 
-export function createSession(runtime: Runtime, init: SessionInit): Session {
-  const { storage, system, files, decodeQueue, exporter, settings } = runtime;
+export function createSession(deps: SessionDeps, init: SessionInit): Session {
+  const { storage, system, files, photoFiles, decodeQueue, exporter, settings } = deps;
+  const { id: projectId, pending } = init.project;
   const longEdge = settings.getState().settings.exportLongEdge;
   const closing = new AbortController();
+  const closed = closing.signal;
 
   const store = createEditorStore(init);
-  const tiles = createTiles(files, decodeQueue, init.project.id);
+  const tiles = createTiles(files, decodeQueue, projectId);
   const recovery = createRecoveryKeeper(store, storage);
   const editing = createEditing(store, system);
+  const { notify } = editing;
+  const saving = createSaving(store, storage);
+  const picking = createPicking(store, deps, { notify, beforePicker: recovery.write });
   const exporting = createExportStore(exporter, tiles);
-  const importing = createImporting(store, runtime, {
-    notify: editing.notify,
-    beforePicker: recovery.write,
-    closed: closing.signal,
-  });
+  const restored = new Set<string>();
+
+  const release = storage.hold(projectId);
+  const stops = [
+    precutTiles(store, tiles, longEdge),
+    exporting.getState().cancel,
+    system.onAppState(
+      (active) => void (active ? picking.recheckAccess() : recovery.flush()).catch(ignore),
+    ),
+  ];
+
+  if (pending?.imports) notify(t('importing.interrupted', { count: pending.imports }), 'addPhotos');
+  else if (pending?.picking) notify(t('importing.pickLost'), 'addPhotos');
+  // That has now been said, and must not be said at every launch.
+  if (pending) void recovery.write();
 
   return {
     ...editing,
-    ...importing,
+    ...saving,
+    ...picking,
+    ...createPlacing(store, system, editing, closed),
+    ...createPanels(store, editing),
+    ...createImporting(store, { ...deps, notify, tiles, longEdge, closed }),
+    projectId,
     store,
     exporting,
     longEdge,
-    discard: recovery.abandon,
+    closed,
     flush: recovery.flush,
 
-    async save(name) {
-      await importsDone(store);
-      const project = await storage.save(currentProject(store.getState()), name);
-      store.setState({ project, saved: project });
+    async restorePhoto(id) {
+      const { workspace, uris } = store.getState();
+      const photo = contentOf(workspace).photos.find((each) => each.id === id);
+      if (!photo || !uris[id]) return;
+      store.setState({ uris: { ...uris, [id]: null } });
+      if (restored.has(id)) return;
+      restored.add(id);
+      const made = await photoFiles.restore(projectId, photo);
+      store.setState((state) => ({ uris: { ...state.uris, [id]: made } }));
     },
 
-    open() {
-      const release = storage.hold(init.project.id);
-      const stops = [
-        recovery.watch(),
-        precutTiles(store, tiles, longEdge),
-        exporting.getState().cancel,
-      ];
-      return async () => {
-        closing.abort();
-        for (const stop of stops) stop();
-        // Files still being written would outlive a tidy that ran before them.
-        await Promise.all([
-          recovery.flush(),
-          importsDone(store),
-          tiles.settled(),
-          until(exporting, ({ unfinished }) => unfinished === 0),
-        ]);
-        // Android may unmount the app under an open picker, and that pick needs its record.
-        await until(store, ({ picking }) => !picking);
-        await release();
-      };
+    async discard() {
+      await Promise.all([saving.cancelSave(), recovery.abandon()]);
+    },
+
+    async close() {
+      const recorded = [saving.cancelSave(), recovery.stop()];
+      closing.abort();
+      for (const stop of stops) stop();
+      // Files still being written would outlive a tidy that ran before them.
+      await Promise.all([
+        ...recorded,
+        until(store, ({ workspace }) => !isImporting(workspace)),
+        tiles.settled(),
+        until(exporting, ({ unfinished }) => unfinished === 0),
+      ]);
+      await release();
     },
   };
 }

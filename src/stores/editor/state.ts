@@ -1,40 +1,115 @@
+import equal from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Project } from '@/collage/model';
+import { changeLayout, timesPlaced, withoutPhoto } from '@/collage/edits';
+import type { Collage, Content, Project } from '@/collage/model';
 import { sameContent } from '@/collage/project';
-import { contentOf, isImporting, openWorkspace, type Workspace } from '@/collage/workspace';
+import {
+  collageOf,
+  contentOf,
+  importingIds,
+  isImporting,
+  openWorkspace,
+  stripOf,
+  type Workspace,
+} from '@/collage/workspace';
+import type { PhotoUris } from '@/services/storage/photoFiles';
 
-import { until } from '../until';
-import type { SessionInit } from './sessionInit';
 import { INITIAL_VIEW_STATE, type ViewState } from './viewState';
 
-export interface EditorState extends Omit<SessionInit, 'picked'>, ViewState {
+/** What an editor starts from. */
+export interface SessionInit {
+  project: Project;
+  /** What unsaved changes are measured against. Null for recovered work that was never saved. */
+  saved: Content | null;
+  uris: PhotoUris;
+}
+
+type ProjectInfo = Omit<Project, keyof Content | 'pending'>;
+
+export interface EditorState extends Omit<SessionInit, 'project'>, ViewState {
+  info: ProjectInfo;
   workspace: Workspace;
   picking: boolean;
   accessDenied: boolean;
+  /** Auto-place was tapped, and waits for the imports. */
+  autoPlacePending: boolean;
+  saving: boolean;
+  /** The name that the latest Save asked for, whether or not it landed. */
+  wantedName: string | null;
+  /** The collage as it was last saved to the gallery. */
+  exported: Collage | null;
 }
 
 export type EditorStore = StoreApi<EditorState>;
 
+export const infoOf = ({ collage, photos, pending, ...info }: Project): ProjectInfo => info;
+
 export const createEditorStore = ({ project, saved, uris }: SessionInit): EditorStore =>
   createStore<EditorState>(() => ({
-    project,
+    ...INITIAL_VIEW_STATE,
+    info: infoOf(project),
     saved,
     uris,
     workspace: openWorkspace(project),
-    ...INITIAL_VIEW_STATE,
     picking: false,
     accessDenied: false,
+    autoPlacePending: false,
+    saving: false,
+    wantedName: null,
+    exported: null,
   }));
 
-export const currentProject = ({ project, workspace }: EditorState): Project => ({
-  ...project,
-  ...contentOf(workspace),
-});
+/** The project as it can be stored now, which leaves out the photos that are still importing. */
+export function currentProject({ info, workspace }: EditorState): Project {
+  const { collage, photos } = contentOf(workspace);
+  return { ...info, photos, collage: importingIds(workspace).reduce(withoutPhoto, collage) };
+}
+
+/** The collage on the canvas. */
+export const shownCollage = ({
+  preview,
+  workspace,
+}: Pick<EditorState, 'preview' | 'workspace'>): Collage => preview ?? collageOf(workspace);
+
+/** The collage, with the photos that can be placed in it. */
+export function usableContent({
+  workspace,
+  uris,
+}: Pick<EditorState, 'workspace' | 'uris'>): Content {
+  const { collage, photos } = contentOf(workspace);
+  return { collage, photos: photos.filter(({ id }) => uris[id] || timesPlaced(collage, id) > 0) };
+}
 
 export const isDirty = ({ saved, workspace }: EditorState): boolean =>
   !saved || isImporting(workspace) || !sameContent(contentOf(workspace), saved);
 
-/** Resolves once no placeholder is left in the strip. */
-export const importsDone = (store: EditorStore): Promise<void> =>
-  until(store, ({ workspace }) => !isImporting(workspace));
+/** Whether cells are still to be filled by photos that are importing. */
+export const isFillingCells = ({ workspace, autoPlacePending }: EditorState): boolean =>
+  autoPlacePending ||
+  importingIds(workspace).some((id) => timesPlaced(collageOf(workspace), id) > 0);
+
+/** Carries what is being tried on over to a collage that an import has changed beneath it. */
+function rebase(preview: Collage, before: Collage, content: Content): Collage {
+  const { aspect, style, layout } = preview;
+  return {
+    ...(layout === before.layout ? content.collage : changeLayout(layout)(content)),
+    aspect,
+    style,
+  };
+}
+
+/** The change of state that puts a workspace in place, and keeps what refers to it valid. */
+export function withWorkspace(state: EditorState, workspace: Workspace): Partial<EditorState> {
+  const { selectedPhotoId, chosenCell, preview } = state;
+  const [before, after] = [collageOf(state.workspace), collageOf(workspace)];
+  return {
+    workspace,
+    selectedPhotoId: stripOf(workspace).some(({ id }) => id === selectedPhotoId)
+      ? selectedPhotoId
+      : null,
+    chosenCell: chosenCell && Math.min(chosenCell, after.cells.length - 1),
+    preview:
+      preview && !equal(before, after) ? rebase(preview, before, contentOf(workspace)) : preview,
+  };
+}

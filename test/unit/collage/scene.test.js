@@ -2,7 +2,7 @@ import { assert, constantFrom, integer, property, record } from 'fast-check';
 
 import { canvasSize, dotsPerInch } from '@/collage/aspects';
 import { blankCollage, newPlacement } from '@/collage/edits';
-import { CENTRED, cropWindow, nudged, panned } from '@/collage/framing';
+import { CENTRED, cropWindow, nudged, pinched } from '@/collage/framing';
 import { gridLayout } from '@/collage/grid';
 import { ASPECTS, BASIC_ASPECTS, FITS } from '@/collage/model';
 import { mirrored, rotated } from '@/collage/orientation';
@@ -124,7 +124,12 @@ test.each([
 
 test('a photo pulled to its top edge stays there in a cell of another shape', () => {
   const portrait = { width: 3000, height: 4000 };
-  const framing = panned(CENTRED, portrait, { width: 1, height: 1 }, 3, 3);
+  const framing = pinched(
+    CENTRED,
+    portrait,
+    { width: 1, height: 1 },
+    { from: { x: 0, y: 0 }, to: { x: 3, y: 3 }, scale: 1 },
+  );
   expect(framing).toEqual({ x: 0.5, y: 0, zoom: 1 });
   expect(cropWindow(portrait, { width: 3, height: 1 }, framing)).toEqual({
     x: 0,
@@ -165,4 +170,22 @@ test('turning and flipping keep the same part of a photo in a square cell, throu
     expect(uprightPicture(picture).region).toEqual({ x: 250, y: 525, width: 300, height: 300 });
   }
   expect(states.size).toBe(8);
+});
+
+test('a pinch keeps the point between the fingers between them', () => {
+  const [photo, cell] = [
+    { width: 1600, height: 900 },
+    { width: 200, height: 100 },
+  ];
+  const under = (framing, { x, y }) => {
+    const shown = cropWindow(photo, cell, framing);
+    return [shown.x + (x / cell.width) * shown.width, shown.y + (y / cell.height) * shown.height];
+  };
+  const [from, to] = [
+    { x: 50, y: 70 },
+    { x: 90, y: 40 },
+  ];
+  const framing = pinched(CENTRED, photo, cell, { from, to, scale: 2.5 });
+  expect(framing.zoom).toBe(2.5);
+  expect(under(framing, to)).toEqual(under(CENTRED, from).map((value) => expect.closeTo(value, 9)));
 });

@@ -1,7 +1,7 @@
 import { loadTemplates, TEMPLATES } from '@/collage/templates';
 
-test('the eight bundled templates are valid', () => {
-  expect(TEMPLATES.filter(({ preset }) => preset)).toHaveLength(8);
+test('the eleven bundled templates are valid', () => {
+  expect(TEMPLATES.filter(({ preset }) => preset)).toHaveLength(11);
 });
 
 test('a template that breaks the grid rules cannot be opened', () => {

@@ -23,7 +23,7 @@ const originalsDecoded = () =>
   world.imaging.decode.mock.calls.filter(([uri]) => uri.startsWith('documents/')).length;
 
 test('an export decodes once for each tile it lacks, and a second export decodes no original', async () => {
-  session.select(session.state().project.photos[0].id);
+  session.select(session.state().saved.photos[0].id);
   session.tapCell(3);
   await start();
   expect(originalsDecoded()).toBe(3);

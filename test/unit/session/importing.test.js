@@ -1,4 +1,6 @@
-import { stripOf } from '@/collage/workspace';
+import { changeStyle } from '@/collage/edits';
+import { suggestionsFor } from '@/collage/fitting';
+import { contentOf, stripOf } from '@/collage/workspace';
 
 import { createWorld } from '../../fakes/world';
 
@@ -71,4 +73,61 @@ test('discarding in mid-import leaves no file and no record', async () => {
   await session.discard();
   await session.close();
   expect([world.disk.files.size, world.disk.values.size]).toEqual([0, 0]);
+});
+
+test.each([
+  [0, 15, 'The last 3 photos were left out. Up to 12 can be added at a time.'],
+  [30, 10, 'The last 4 photos were left out. Remove unused photos to add more.'],
+])('with %i in the strip and %i picked, it says what was left out', async (held, count, text) => {
+  while (strip().length < held) await session.importPhotos(world.picked(10));
+  await session.importPhotos([...world.picked(2, {}), ...world.picked(count - 2)]);
+  expect(session.state().notice.text).toBe(text);
+});
+
+test('an import that makes a removal final says so', async () => {
+  for (const count of [12, 12, 12]) await session.importPhotos(world.picked(count));
+  session.removePhoto(strip()[0].id);
+  await session.importPhotos(world.picked(1));
+  expect(session.state().notice.text).toMatch(/Undo can no longer bring back a removed photo/);
+});
+
+describe('with a layout of their own', () => {
+  function expectFitted(count) {
+    const { workspace } = session.state();
+    const content = contentOf(workspace);
+    expect(content.collage.cells.map((cell) => cell?.photoId)).toEqual(strip().map(({ id }) => id));
+    expect([strip().length, workspace.history.past]).toEqual([count, []]);
+    expect(content.collage.layout).toEqual(suggestionsFor(content, '1:1')[0].layout);
+  }
+
+  test('photos have their cells at once, and a skipped one leaves no hole', async () => {
+    const importing = session.importPhotos(
+      [...world.picked(3), ...world.picked(1, {}), ...world.picked(4)],
+      { autoLayout: true },
+    );
+    expect(contentOf(session.state().workspace).collage.cells.filter(Boolean)).toHaveLength(8);
+    await importing;
+    expectFitted(7);
+  });
+
+  test('it follows the real shapes when the picker had them turned', async () => {
+    const turned = world
+      .picked(5)
+      .map((photo) => ({ ...photo, size: { width: 3000, height: 4000 } }));
+    await session.importPhotos(turned, { autoLayout: true });
+    expectFitted(5);
+  });
+
+  test('a style previewed meanwhile is applied to the layout that results', async () => {
+    const importing = session.importPhotos([...world.picked(1, {}), ...world.picked(2)], {
+      autoLayout: true,
+    });
+    session.preview(changeStyle({ background: 'sand' }));
+    await importing;
+    session.commitPreview();
+    expect(contentOf(session.state().workspace).collage).toMatchObject({
+      cells: [{}, {}],
+      style: { background: 'sand' },
+    });
+  });
 });

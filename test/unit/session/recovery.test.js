@@ -4,6 +4,7 @@ import { isDirty } from '@/stores/editor/state';
 
 import { copyOf } from '../../fakes/disk';
 import { createWorld } from '../../fakes/world';
+import { holdBack } from '../../support/gate';
 
 jest.useFakeTimers();
 
@@ -64,4 +65,64 @@ test('Save waits for imports and keeps the history; an edit made meanwhile stays
   expect(isDirty(session.state())).toBe(true);
   session.undo();
   expect(isDirty(session.state())).toBe(false);
+});
+
+test('a backup that fails is tried again without a further edit', async () => {
+  const session = await world.reopen(await world.saveDraft('Trip'));
+  const set = jest.spyOn(world.keyValue, 'set').mockRejectedValue(new Error('ENOSPC'));
+  session.clearCell(0);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(await offered()).toEqual([]);
+  set.mockRestore();
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(await offered()).toHaveLength(1);
+});
+
+test('after a kill in mid-import, Resume says how many photos are missing', async () => {
+  const session = world.edit();
+  await session.importPhotos(world.picked(2));
+  holdBack(world.imaging, 'decode');
+  void session.importPhotos(world.picked(3), { autoLayout: true });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  const [{ project }] = await offered();
+  const resumed = await createWorld(copyOf(world.disk)).reopen(project, 'unsaved');
+  expect(resumed.state().notice).toEqual({
+    text: '3 photos are missing, as their import was cut short',
+    action: 'addPhotos',
+  });
+});
+
+test.each([
+  ['process', () => createWorld(copyOf(world.disk))],
+  ['activity', () => world],
+])(
+  'when the %s dies under the picker, the project that was picking reopens once, whatever the clock says',
+  async (_, restart) => {
+    const other = world.edit();
+    await other.importPhotos(world.picked(1));
+    await other.close();
+
+    world.system.now.mockReturnValue(new Date(2020, 0, 1));
+    const { pick, projectId } = world.edit();
+    holdBack(world.picker, 'pick');
+    void pick();
+    await jest.advanceTimersByTimeAsync(0);
+
+    const next = restart();
+    expect(await launch(next)).toEqual([
+      { name: 'Home' },
+      { name: 'Editor', params: { projectId } },
+    ]);
+    expect(next.sessions.get(projectId).store.getState().notice.action).toBe('addPhotos');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await launch(createWorld(copyOf(next.disk)))).toHaveLength(1);
+  },
+);
+
+test('unsaved work is written at once when the app is put away', async () => {
+  (await world.reopen(await world.saveDraft('Trip'))).clearCell(0);
+  world.setAppActive(false);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await offered()).toHaveLength(1);
 });

@@ -1,4 +1,5 @@
 import { gridLayout } from '@/collage/grid';
+import { fileNamesOf } from '@/services/storage/tidy';
 
 import { pathsUnder } from '../../fakes/disk';
 import { createWorld } from '../../fakes/world';
@@ -13,8 +14,7 @@ const drafts = async () => (await createWorld(world.disk).storage.list()).drafts
 
 async function expectWhole(draft) {
   expect(await drafts()).toContainEqual(draft);
-  for (const photo of draft.photos)
-    expect(await world.storage.locatePhoto(draft.id, photo)).not.toBeNull();
+  expect(await world.files.list(draft.id)).toEqual(expect.arrayContaining(fileNamesOf(draft)));
 }
 
 test('a version 1 record opens whole, with its files', async () => {
@@ -132,17 +132,78 @@ test.each([
 test.each([
   ['is from a newer version', () => '{"version": 3}', 'newer'],
   ['cannot be read', () => Promise.reject(new Error('Database error')), 'unreadable'],
-  ['is damaged', () => '{', undefined],
+  ['is damaged', () => '{', null],
 ])(
-  'a draft whose unsaved work %s opens only if that work is past saving',
+  'a draft whose unsaved work %s says so, and can be opened as saved',
   async (_, read, problem) => {
-    const { id } = await world.saveDraft('Trip');
+    const draft = await world.saveDraft('Trip');
+    const key = `dozen/recovery/${draft.id}`;
+    world.disk.values.set(key, '');
     const { get } = world.keyValue;
-    world.keyValue.get = async (key) => (key === `dozen/recovery/${id}` ? read() : get(key));
-    const [draft] = (await world.storage.find(id)).drafts;
-    expect([draft.name, draft.problem]).toEqual(['Trip', problem]);
+    world.keyValue.get = async (asked) =>
+      asked === key && world.disk.values.has(key) ? read() : get(asked);
+    await world.storage.tidy();
+    expect(await world.storage.find(draft.id)).toEqual({
+      draft,
+      recovery: null,
+      recoveryProblem: problem,
+    });
+
+    await (await world.reopen(draft)).close();
+    expect(await world.storage.find(draft.id)).toEqual({
+      draft,
+      recovery: null,
+      recoveryProblem: null,
+    });
   },
 );
+
+test('a damaged draft is repaired from its unsaved copy', async () => {
+  const draft = await world.saveDraft('Trip');
+  const session = await world.reopen(draft);
+  session.clearCell(0);
+  await session.close();
+  world.disk.values.set(`dozen/draft/${draft.id}`, '{');
+  const repaired = await createWorld(world.disk).library.getState().repair(draft.id);
+  expect(repaired).toMatchObject({ name: 'Trip', collage: { cells: [null, {}, null, null] } });
+  await expectWhole(repaired);
+});
+
+test('a name stays taken when its draft fails to read, once after a restart or ever since it was read', async () => {
+  const { id } = await world.saveDraft('Trip');
+  const failing = (next, times) => {
+    const { get } = next.keyValue;
+    next.keyValue.get = (key) =>
+      key.endsWith(`draft/${id}`) && times-- > 0
+        ? Promise.reject(new Error('Database error'))
+        : get(key);
+    return next;
+  };
+  expect((await failing(createWorld(world.disk), 1).saveDraft('Trip')).name).toBe('Trip (2)');
+  expect((await failing(world, Infinity).saveDraft('Trip')).name).toBe('Trip (3)');
+});
+
+test('a lost preview or thumbnail is made again, and only a lost copy makes a photo missing', async () => {
+  const draft = await world.saveDraft('Trip', 4);
+  const [a, b, c, d] = draft.photos;
+  for (const name of [`${a.id}-preview.jpg`, `${b.id}-thumb.jpg`, `${c.id}-thumb.jpg`, d.copyName])
+    await world.files.remove(draft.id, name);
+  expect(await world.photoFiles.locateThumb(draft.id, c)).toMatch(/-thumb\.jpg$/);
+  const session = await world.reopen(draft);
+  expect(Object.values(session.state().uris).map(Boolean)).toEqual([true, true, true, false]);
+  await session.close();
+  expect(await world.files.list(draft.id)).toHaveLength(11);
+});
+
+test('a preview that will not draw is made again once, and the second time its photo is missing', async () => {
+  const session = await world.reopen(await world.saveDraft('Trip', 1));
+  const [id] = Object.keys(session.state().uris);
+  await session.restorePhoto(id);
+  expect(session.state().uris[id]).not.toBeNull();
+  await session.restorePhoto(id);
+  expect(session.state().uris[id]).toBeNull();
+  await session.close();
+});
 
 test('when the keys cannot be listed, Home says so and nothing is swept', async () => {
   await world.saveDraft('Trip');

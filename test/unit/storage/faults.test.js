@@ -15,7 +15,7 @@ const JOBS = {
   save: inEditor(async (world, session, begin) => {
     await session.importPhotos(world.picked(2));
     await session.flush();
-    session.removePhoto(session.state().project.photos[0].id);
+    session.removePhoto(session.state().saved.photos[0].id);
     session.edit(changeFit('fill'));
     begin();
     await session.save('Trip');

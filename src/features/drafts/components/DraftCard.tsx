@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isProject, type ParsedRecord } from '@/collage/record';
+import { DraftName } from '@/components/DraftName';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Press } from '@/components/Press';
@@ -51,9 +52,7 @@ export const DraftCard = memo(function DraftCard({
           </View>
         )}
         <View style={styles.words}>
-          <Text variant="note" weight="semibold" numberOfLines={2}>
-            {name}
-          </Text>
+          <DraftName name={name} variant="note" numberOfLines={2} />
           <Text
             variant="caption"
             weight="regular"

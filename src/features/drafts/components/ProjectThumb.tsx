@@ -8,6 +8,7 @@ import { absoluteRect } from '@/components/collage/absoluteRect';
 import { CollageView } from '@/components/collage/CollageView';
 import { scaleScene } from '@/components/collage/scaleScene';
 import { Icon } from '@/components/Icon';
+import { paletteOn } from '@/constants/palettes';
 import { useRuntime, useSettings } from '@/context/runtime';
 import { themed, usePalette } from '@/context/theme';
 import { ignore } from '@/services/failure';
@@ -22,7 +23,7 @@ export const ProjectThumb = memo(function ProjectThumb({
 }): ReactElement {
   const styles = useStyles();
   const { canvas } = usePalette();
-  const { storage } = useRuntime();
+  const { photoFiles } = useRuntime();
   const longEdge = useSettings(({ settings }) => settings.exportLongEdge);
   const scene = useMemo(
     () => scaleScene(layOut(project, longEdge, canvas), side / longEdge),
@@ -34,7 +35,7 @@ export const ProjectThumb = memo(function ProjectThumb({
     let current = true;
     Promise.all(
       scene.pictures.map(
-        async ({ photo }) => [photo.id, await storage.locateThumb(project.id, photo)] as const,
+        async ({ photo }) => [photo.id, await photoFiles.locateThumb(project.id, photo)] as const,
       ),
     )
       .then((found) => current && setThumbs(Object.fromEntries(found)))
@@ -42,10 +43,12 @@ export const ProjectThumb = memo(function ProjectThumb({
     return () => {
       current = false;
     };
-  }, [storage, project.id, scene]);
+  }, [photoFiles, project.id, scene]);
 
+  const marks = paletteOn(scene.background);
+  const vacant = { backgroundColor: marks.fill, borderRadius: scene.radius };
   return (
-    <View style={[styles.square, { width: side, height: side }]}>
+    <View testID="thumbnail" style={[styles.square, { width: side, height: side }]}>
       <View>
         <CollageView
           scene={scene}
@@ -59,11 +62,11 @@ export const ProjectThumb = memo(function ProjectThumb({
           const photoId = project.collage.cells[index]?.photoId;
           if (photoId && thumbs[photoId] !== null) return null;
           return (
-            <View key={index} style={[absoluteRect(rect), styles.square, styles.vacant]}>
+            <View key={index} style={[absoluteRect(rect), styles.square, vacant]}>
               {photoId && (
                 <Icon
                   name="broken-image"
-                  tone="muted"
+                  color={marks.muted}
                   size={Math.min(18, rect.width, rect.height)}
                 />
               )}
@@ -77,5 +80,4 @@ export const ProjectThumb = memo(function ProjectThumb({
 
 const useStyles = themed((colors) => ({
   square: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.stage },
-  vacant: { borderWidth: 1, borderColor: colors.canvas, backgroundColor: colors.fill },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DraftName } from '@/components/DraftName';
 import { confirm } from '@/components/overlays/ask';
 import { cardSurface } from '@/components/surfaces';
 import { Text } from '@/components/Text';
@@ -10,6 +11,7 @@ import { useLibrary } from '@/context/runtime';
 import { themed } from '@/context/theme';
 import { t } from '@/i18n';
 import type { Recovery } from '@/services/storage';
+import { withProgress } from '@/stores/progress';
 import { showFailure } from '@/stores/toast';
 
 import { captionOf } from '../labels';
@@ -30,7 +32,9 @@ export function RecoveryCard({ recovery: { project, saved }, now, onResume }: Pr
   async function discard(): Promise<void> {
     const body = saved ? t('recovery.discardChanges', { name }) : t('recovery.discardNew');
     if (await confirm({ title: t('recovery.discardTitle'), body }, t('common.discard'))) {
-      await discardRecovery(project.id).catch(showFailure);
+      await withProgress({ title: t('recovery.discarding') }, () =>
+        discardRecovery(project.id),
+      ).catch(showFailure);
     }
   }
 
@@ -39,9 +43,7 @@ export function RecoveryCard({ recovery: { project, saved }, now, onResume }: Pr
       <View style={styles.about}>
         <ProjectThumb project={project} side={48} />
         <View accessible style={styles.words}>
-          <Text variant="small" weight="semibold" numberOfLines={2}>
-            {name}
-          </Text>
+          <DraftName name={name} variant="small" numberOfLines={2} />
           <Text variant="caption" weight="regular" tone="muted">
             {project.name ? `${t('recovery.changes')} · ${age}` : age}
           </Text>

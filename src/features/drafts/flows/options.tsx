@@ -1,15 +1,17 @@
 import { isProject, type ParsedRecord } from '@/collage/record';
 import { Button } from '@/components/Button';
-import { confirm } from '@/components/overlays/ask';
+import { ask } from '@/components/overlays/ask';
 import { askName } from '@/components/overlays/askName';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Row, RowGroup } from '@/components/Row';
 import { t } from '@/i18n';
 import type { LibraryState } from '@/stores/library';
 import { showOverlay } from '@/stores/overlays';
+import { withProgress } from '@/stores/progress';
 import { showFailure, showToast } from '@/stores/toast';
 
 import { nameOf } from '../labels';
+import { REPAIR, repairDraft } from './repairDraft';
 
 /** Resolves with what to report, or with null if the user thought better of it. */
 type Option = (library: LibraryState, draft: ParsedRecord) => Promise<string | null>;
@@ -20,23 +22,39 @@ const rename: Option = async (library, draft) => {
     suggestion: nameOf(draft),
     action: t('draft.rename'),
   });
-  return wanted
-    ? t('draft.renamed', { name: nameOf(await library.rename(draft.id, wanted)) })
-    : null;
+  if (!wanted) return null;
+  const renamed = await withProgress({ title: t('draft.renaming') }, () =>
+    library.rename(draft.id, wanted),
+  );
+  return t('draft.renamed', { name: nameOf(renamed) });
 };
 
 const duplicate: Option = async (library, draft) => {
-  showToast({ kind: 'info', text: t('draft.duplicating') });
-  return t('draft.duplicated', { name: nameOf(await library.duplicate(draft.id)) });
+  const copy = await withProgress({ title: t('draft.duplicating') }, (report) =>
+    library.duplicate(draft.id, report),
+  );
+  return t('draft.duplicated', { name: nameOf(copy) });
 };
 
 const remove: Option = async (library, draft) => {
-  const question = {
-    title: t('draft.deleteTitle'),
-    body: t('draft.deleteBody', { name: nameOf(draft) }),
-  };
-  if (!(await confirm(question, t('common.delete')))) return null;
-  await library.remove(draft.id);
+  const { recovery, recoveryProblem } = await withProgress({ title: null }, () =>
+    library.find(draft.id),
+  );
+  const repairable = recovery && !isProject(draft);
+  const body = [
+    t('draft.deleteBody', { name: nameOf(draft) }),
+    (recovery || recoveryProblem) && t(repairable ? 'draft.repairOrDelete' : 'draft.deleteUnsaved'),
+  ];
+  const answer = await ask(
+    { title: t('draft.deleteTitle'), body: body.filter(Boolean).join(' ') },
+    [
+      ...(repairable ? [REPAIR] : []),
+      { value: 'delete', label: t('common.delete'), kind: 'danger' },
+    ],
+  );
+  if (!answer) return null;
+  if (answer === 'repair') return repairDraft(library, draft.id).then(() => t('draft.repaired'));
+  await withProgress({ title: t('draft.deleting') }, () => library.remove(draft.id));
   return t('draft.deleted');
 };
 

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useRuntime } from '@/context/runtime';
 
@@ -14,10 +13,10 @@ export function useNow(): Date {
     const tick = (): void => setNow(system.now());
     tick();
     const timer = setInterval(tick, 20_000);
-    const listener = AppState.addEventListener('change', tick);
+    const stopListening = system.onAppState(tick);
     return () => {
       clearInterval(timer);
-      listener.remove();
+      stopListening();
     };
   }, [focused, system]);
   return now;

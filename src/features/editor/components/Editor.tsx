@@ -1,66 +1,61 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
-import { changeFit } from '@/collage/edits';
-import { collageOf } from '@/collage/workspace';
-import { FitPicker } from '@/components/pickers/FitPicker';
-import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
-import { useEditor, useSession } from '@/context/session';
-import { themed } from '@/context/theme';
-import { useCompact } from '@/hooks/useCompact';
+import { Coverable } from '@/components/overlays/Coverable';
+import { useEditor } from '@/context/session';
 
 import { EditorBar } from './EditorBar';
+import { EditorPanel } from './EditorPanel';
+import { PhotoTray } from './PhotoTray';
 import { Stage } from './Stage';
-import { Strip } from './strip/Strip';
+import { GestureContext, useNewGestureState } from '../gestures/context';
+import { DraggedThumbnail } from './strip/DraggedThumbnail';
 import { ToolRow } from './ToolRow';
-import { useSeparator } from '../hooks/useSeparator';
 
-function FitToggle(): ReactElement {
-  const { edit } = useSession();
-  const fit = useEditor(({ workspace }) => collageOf(workspace).fit);
-  return <FitPicker value={fit} onChange={(next) => edit(changeFit(next))} />;
+interface Props {
+  onBack(): void;
+  onExport(): void;
 }
 
-export function Editor({ onBack, onExport }: { onBack(): void; onExport(): void }): ReactElement {
-  const styles = useStyles();
-  const compact = useCompact();
-  const [stageTop, setStageTop] = useState(0);
+export const Editor = memo(function Editor({ onBack, onExport }: Props): ReactElement {
+  const gestures = useNewGestureState();
+  const { scroller } = gestures;
+  const panel = useEditor((state) => state.panel);
 
-  // The middle scrolls only when large type leaves it no other way to fit.
-  const scroller = useRef<ScrollView>(null);
-  const { store } = useSession();
-  useEffect(
-    () =>
-      store.subscribe(({ preview }, before) => {
-        if (preview && !before.preview) scroller.current?.scrollTo({ y: 0, animated: false });
-      }),
-    [store],
-  );
+  useEffect(() => {
+    if (panel) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [panel, scroller]);
 
   return (
-    <>
+    <GestureContext value={gestures}>
       <EditorBar onBack={onBack} />
+      {/* It scrolls only when large type leaves it no other way to fit. */}
       <ScrollView
         ref={scroller}
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.middle}
-        onLayout={({ nativeEvent }) => setStageTop(nativeEvent.layout.y)}
+        style={[styles.middle, panel && styles.abovePanel]}
+        contentContainerStyle={styles.content}
       >
-        <Stage top={stageTop} />
-        <View style={[styles.panel, useSeparator('Top')]}>
-          <Strip compact={compact} />
-          <View style={styles.fit}>
-            <FitToggle />
-          </View>
+        <Stage />
+        <View aria-hidden={!!panel} collapsable={false} style={panel && styles.hidden}>
+          <PhotoTray />
         </View>
       </ScrollView>
-      <ToolRow onExport={onExport} />
-    </>
+      <Coverable covered={!!panel} style={panel && styles.hidden}>
+        <ToolRow onExport={onExport} />
+      </Coverable>
+      {panel && <EditorPanel name={panel} />}
+      <DraggedThumbnail />
+    </GestureContext>
   );
-}
+});
 
-const useStyles = themed((colors) => ({
-  middle: { flexGrow: 1 },
-  panel: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm, gap: 6, backgroundColor: colors.surface },
-  fit: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },
-}));
+const styles = StyleSheet.create({
+  middle: { flex: 1 },
+  // A panel that would take more than the rest scrolls instead.
+  abovePanel: { minHeight: '38%' },
+  content: { flexGrow: 1 },
+  // Still mounted, so that the strip keeps its place and the panel closes quickly.
+  hidden: { position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0, pointerEvents: 'none' },
+});

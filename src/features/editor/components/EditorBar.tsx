@@ -8,6 +8,7 @@ import { RADIUS, SHADOW, TOUCH } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 import { themed } from '@/context/theme';
 import { t } from '@/i18n';
+import { isPreviewPanel } from '@/stores/editor/viewState';
 
 import { saveDraft } from '../flows/saving';
 import { useSeparator } from '../hooks/useSeparator';
@@ -15,19 +16,22 @@ import { useSeparator } from '../hooks/useSeparator';
 export function EditorBar({ onBack }: { onBack(): void }): ReactElement {
   const styles = useStyles();
   const session = useSession();
+  const locked = useEditor(isPreviewPanel);
+  const saving = useEditor((state) => state.saving);
   const canUndo = useEditor(({ workspace }) => workspace.history.past.length > 0);
   const canRedo = useEditor(({ workspace }) => workspace.history.future.length > 0);
   return (
     <TopBar style={useSeparator('Bottom')}>
       <View style={styles.side}>
-        <BackButton onPress={onBack} />
+        <BackButton disabled={locked} onPress={onBack} />
       </View>
       <View style={[styles.capsule, useSeparator('')]}>
         <IconButton
           icon="rotate-ccw"
           size={18}
-          label={t('editor.undo')}
-          disabled={!canUndo}
+          label={t('common.undo')}
+          disabled={locked || !canUndo}
+          repeatable
           onPress={session.undo}
           style={styles.step}
         />
@@ -36,14 +40,16 @@ export function EditorBar({ onBack }: { onBack(): void }): ReactElement {
           icon="rotate-cw"
           size={18}
           label={t('editor.redo')}
-          disabled={!canRedo}
+          disabled={locked || !canRedo}
+          repeatable
           onPress={session.redo}
           style={styles.step}
         />
       </View>
       <View style={[styles.side, styles.end]}>
         <Button
-          label={t('common.save')}
+          label={t(saving ? 'saving.button' : 'common.save')}
+          disabled={locked || saving}
           kind="plain"
           onPress={() => void saveDraft(session)}
           style={styles.save}

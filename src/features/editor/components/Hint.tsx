@@ -1,77 +1,77 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import { collageOf, contentOf, isImporting } from '@/collage/workspace';
-import { Button } from '@/components/Button';
+import { Press } from '@/components/Press';
 import { Text } from '@/components/Text';
-import { SPACE, TOUCH } from '@/constants/metrics';
+import { RADIUS, SPACE, TOUCH } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 import { themed } from '@/context/theme';
 import { t } from '@/i18n';
-import type { EditorState } from '@/stores/editor/state';
+
+import { HINT_ACTIONS, hintOf } from '../hints';
 
 const NOTICE_MS = 4000;
+/** A notice of more than a few words stays for this long for each character. */
+const READING_MS = 110;
 
-function nextStep({ workspace, uris, selectedPhotoId }: EditorState): string {
-  const { cells } = collageOf(workspace);
-  if (contentOf(workspace).photos.length === 0)
-    return t(isImporting(workspace) ? 'hint.importing' : 'hint.addPhotos');
-  if (cells.some((cell) => cell && !uris[cell.photoId])) return t('hint.missing');
-  const settled = !selectedPhotoId || cells.some((cell) => cell?.photoId === selectedPhotoId);
-  if (settled && cells.every(Boolean)) return t('hint.full');
-  return t(selectedPhotoId ? 'hint.place' : 'hint.choose');
-}
-
-/** The one line under the canvas: what to do next, or for a moment what just happened. */
+/** The one line under the canvas: quiet text, and a button when there is a next step to offer. */
 export function Hint(): ReactElement {
   const styles = useStyles();
-  const { store, undo } = useSession();
+  const session = useSession();
   const notice = useEditor((state) => state.notice);
-  const step = useEditor(nextStep);
+  const { text, action } = useEditor(useShallow(hintOf));
 
   useEffect(() => {
     if (!notice) return;
-    const timer = setTimeout(() => store.setState({ notice: null }), NOTICE_MS);
+    const duration = Math.max(NOTICE_MS, notice.text.length * READING_MS);
+    const timer = setTimeout(() => session.store.setState({ notice: null }), duration);
     return () => clearTimeout(timer);
-  }, [notice, store]);
+  }, [notice, session]);
 
   return (
-    <View style={styles.lane}>
-      <View testID="hint" style={[styles.pill, notice?.action === 'undo' && styles.withAction]}>
-        <Text variant="note" tone="onInverse" centred style={styles.words}>
-          {notice?.text ?? step}
-        </Text>
-        {notice?.action === 'undo' && (
-          <Button
-            small
-            kind="plain"
-            tone="accentOnInverse"
-            label={t('editor.undo')}
-            onPress={undo}
-          />
-        )}
-      </View>
+    <View testID="hint" style={styles.line}>
+      <Text
+        variant="small"
+        weight={notice ? 'medium' : 'regular'}
+        tone={notice ? 'text' : 'muted'}
+        centred
+      >
+        {text}
+      </Text>
+      {action && (
+        <Press
+          aria-label={t(`hint.action.${action}`)}
+          onPress={() => HINT_ACTIONS[action](session)}
+          style={styles.target}
+        >
+          <View style={styles.pill}>
+            <Text variant="small" weight="semibold" tone="onAccent" centred>
+              {t(`hint.action.${action}`)}
+            </Text>
+          </View>
+        </Press>
+      )}
     </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  // Tall enough for a notice with its button, so that the canvas stays still when one appears.
-  lane: {
-    minHeight: TOUCH + 12,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.xs,
-  },
-  pill: {
-    maxWidth: '100%',
+  // Tall enough for the button or two lines, so that the canvas stays still.
+  line: {
+    minHeight: TOUCH + SPACE.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 14,
-    borderRadius: TOUCH / 2,
-    backgroundColor: colors.inverse,
+    justifyContent: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.xs,
   },
-  withAction: { paddingLeft: 18, paddingRight: SPACE.xs },
-  words: { paddingVertical: 7 },
+  target: { minHeight: TOUCH, maxWidth: '50%', justifyContent: 'center' },
+  pill: {
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.xl + 2,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -1,38 +1,39 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ScaleToFit } from '@/components/ScaleToFit';
+import { SPACE } from '@/constants/metrics';
 import { useEditor } from '@/context/session';
 import { themed } from '@/context/theme';
-import { useScene } from '@/hooks/useScene';
+import { useCompact } from '@/hooks/useCompact';
+import { useSize } from '@/hooks/useSize';
 
 import { Canvas } from './canvas/Canvas';
 import { Hint } from './Hint';
 import { StatusLine } from './StatusLine';
 
-const MARGIN = 12;
-
-/** The canvas with its two lines of text. Under the layout sheet, it shrinks to what stays in view. */
-export function Stage({ top }: { top: number }): ReactElement {
+/** The canvas with its two lines of text, in whatever room the tray or a panel leaves. */
+export function Stage(): ReactElement {
   const styles = useStyles();
-  const scene = useScene();
-  const sheetTop = useEditor((state) => state.sheetTop);
-  const free = sheetTop === null;
+  const [room, onLayout] = useSize();
+  const abovePanel = useEditor(({ panel }) => panel !== null);
+  const bare = useCompact() && abovePanel;
   return (
-    <View style={styles.stage}>
-      {free && <StatusLine />}
-      <ScaleToFit
-        size={scene.size}
-        style={free ? styles.room : { height: sheetTop - top - 2 * MARGIN, margin: MARGIN }}
-      >
-        {(scale) => <Canvas scene={scene} scale={scale} />}
-      </ScaleToFit>
-      {free && <Hint />}
+    <View
+      testID="stage"
+      style={[styles.stage, bare && styles.bare, abovePanel && styles.abovePanel]}
+    >
+      {!bare && <StatusLine />}
+      <View onLayout={onLayout} style={styles.room}>
+        {room && <Canvas room={room} />}
+      </View>
+      {!abovePanel && <Hint />}
     </View>
   );
 }
 
 const useStyles = themed((colors) => ({
   stage: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.stage },
-  room: { flexGrow: 1, minHeight: 170, marginHorizontal: MARGIN, zIndex: 1 },
+  bare: { paddingTop: SPACE.sm },
+  abovePanel: { paddingBottom: 12 },
+  room: { flexGrow: 1, minHeight: 170, zIndex: 1 },
 }));

@@ -1,89 +1,63 @@
-import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { collageOf } from '@/collage/workspace';
-import { Icon, type IconName } from '@/components/Icon';
-import { Press, type PressProps } from '@/components/Press';
-import { Text } from '@/components/Text';
-import { RADIUS } from '@/constants/metrics';
+import { COLUMN_WIDTH } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 import { themed } from '@/context/theme';
+import { useCompact } from '@/hooks/useCompact';
 import { t } from '@/i18n';
 
+import { ToolButton } from './ToolButton';
 import { TOOLS } from '../config/tools';
 import { useSeparator } from '../hooks/useSeparator';
 
-interface ToolProps extends PressProps {
-  icon: IconName;
-  label: string;
-  main?: boolean;
-}
-
-function ToolButton({ icon, label, main, ...rest }: ToolProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Press aria-label={label} {...rest} style={[styles.tool, rest.disabled && styles.passThrough]}>
-      <View style={[styles.disc, main && styles.mainDisc]}>
-        <Icon name={icon} size={18} tone={main ? 'onAccent' : 'text'} />
-      </View>
-      <Text
-        variant="caption"
-        weight={main ? 'bold' : 'medium'}
-        tone={main ? 'accent' : 'text'}
-        centred
-        maxFontSizeMultiplier={1.75}
-      >
-        {label}
-      </Text>
-    </Press>
-  );
-}
-
-export function ToolRow({ onExport }: { onExport(): void }): ReactElement {
+/** When large type outgrows the row, the tools scroll and Export stays in view. */
+export const ToolRow = memo(function ToolRow({ onExport }: { onExport(): void }): ReactElement {
   const styles = useStyles();
   const session = useSession();
   const { bottom } = useSafeAreaInsets();
+  // As wide as the longest label where there is room, so that the tools are evenly spaced.
+  const tool = { minWidth: useCompact() ? 62 : 68, paddingVertical: 7 };
   const empty = useEditor(({ workspace }) => !collageOf(workspace).cells.some(Boolean));
   return (
     <View style={[styles.row, useSeparator('Top'), { paddingBottom: bottom }]}>
-      {TOOLS.map(({ run, ...look }) => (
-        <View key={look.label} style={styles.slot}>
-          <ToolButton {...look} onPress={() => run(session)} />
-        </View>
-      ))}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        style={styles.tools}
+        contentContainerStyle={styles.content}
+      >
+        {TOOLS.map(({ run, ...look }) => (
+          <ToolButton key={look.label} {...look} onPress={() => run(session)} style={tool} />
+        ))}
+      </ScrollView>
       {/* Catches the tap that a disabled Export lets through, to say why it is disabled. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => empty && session.notify(t('hint.addPhotos'))}
-        style={styles.slot}
+        style={styles.export}
       >
         <ToolButton
-          main
+          highlighted
           icon="download"
           label={t('editor.tools.export')}
           disabled={empty}
           accessibilityHint={empty ? t('hint.addPhotos') : undefined}
           onPress={onExport}
+          style={[tool, empty && styles.passThrough]}
         />
       </Pressable>
     </View>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   row: { flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.surface },
-  slot: { flex: 1, maxWidth: 140 },
-  tool: { alignItems: 'center', gap: 3, paddingVertical: 7 },
+  tools: { flexGrow: TOOLS.length, maxWidth: COLUMN_WIDTH },
+  content: { flexGrow: 1 },
+  export: { flexGrow: 1, maxWidth: COLUMN_WIDTH / TOOLS.length },
   passThrough: { pointerEvents: 'none' },
-  disc: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.fill,
-  },
-  mainDisc: { backgroundColor: colors.accent },
 }));

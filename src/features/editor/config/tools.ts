@@ -2,8 +2,6 @@ import type { IconName } from '@/components/Icon';
 import { t } from '@/i18n';
 import type { Session } from '@/stores/editor/session';
 
-import { openAdjust, openLayout } from '../flows/sheets';
-
 interface Tool {
   icon: IconName;
   label: string;
@@ -11,7 +9,8 @@ interface Tool {
 }
 
 export const TOOLS: readonly Tool[] = [
-  { icon: 'grid', label: t('editor.tools.layout'), run: openLayout },
-  { icon: 'move', label: t('editor.tools.adjust'), run: openAdjust },
+  { icon: 'grid', label: t('editor.tools.layout'), run: (session) => session.openPanel('layout') },
+  { icon: 'droplet', label: t('editor.tools.style'), run: (session) => session.openPanel('style') },
+  { icon: 'move', label: t('editor.tools.adjust'), run: (session) => session.openPanel('adjust') },
   { icon: 'zap', label: t('editor.tools.autoPlace'), run: (session) => session.autoPlace() },
 ];

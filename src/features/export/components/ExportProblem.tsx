@@ -1,25 +1,38 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACE } from '@/constants/metrics';
-import { useRuntime } from '@/context/runtime';
 import { themed } from '@/context/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { t } from '@/i18n';
 import type { Failure } from '@/services/failure';
 
-export function ExportProblem({ failure }: { failure: Failure }): ReactElement {
+export function ExportProblem({
+  failure,
+  attempts,
+}: {
+  failure: Failure;
+  attempts: number;
+}): ReactElement {
   const styles = useStyles();
-  const { system } = useRuntime();
-  useEffect(() => system.announce(failure.message), [system, failure]);
+  useAnnouncement(failure.message);
   return (
     <View style={styles.problem}>
       <View style={styles.message}>
         <Icon name="alert-circle" tone="danger" />
-        <Text variant="small" weight="medium">
-          {failure.message}
-        </Text>
+        <View style={styles.words}>
+          <Text variant="small" weight="medium">
+            {failure.message}
+          </Text>
+          {attempts > 1 && (
+            <Text variant="note" weight="regular">
+              {t('export.attempts', { count: attempts })}
+            </Text>
+          )}
+        </View>
       </View>
       {failure.kind === 'galleryDenied' && <OpenSettingsButton kind="outline" />}
     </View>
@@ -28,5 +41,6 @@ export function ExportProblem({ failure }: { failure: Failure }): ReactElement {
 
 const useStyles = themed((colors) => ({
   problem: { gap: 12, padding: 12, borderRadius: RADIUS.lg, backgroundColor: colors.dangerTint },
+  words: { flex: 1 },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 }));

@@ -14,10 +14,12 @@ import { SETUP_PARTS, SetupPicker } from '@/components/pickers/SetupPicker';
 import { ThemePicker } from '@/components/pickers/ThemePicker';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/metrics';
-import { useRuntime, useSettings } from '@/context/runtime';
+import { useSettings } from '@/context/runtime';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBack } from '@/hooks/useBack';
 import { useCompact } from '@/hooks/useCompact';
 import { t } from '@/i18n';
+import { hideToast, showToast } from '@/stores/toast';
 
 import { QuizBar } from './QuizBar';
 
@@ -30,7 +32,6 @@ interface Props {
 }
 
 export function Quiz({ onDone, onLeave }: Props): ReactElement {
-  const { system } = useRuntime();
   const { settings, previewedTheme, previewTheme, change } = useSettings((state) => state);
   const compact = useCompact();
   const [setup, setSetup] = useState(() => defaultSetup(settings));
@@ -41,12 +42,26 @@ export function Quiz({ onDone, onLeave }: Props): ReactElement {
   const stepBack = (): void => setIndex(index - 1);
   useBack(index > 0, stepBack);
   useEffect(() => () => previewTheme(null), [previewTheme]);
-  useEffect(() => system.announce(t(`quiz.${step}.title`)), [system, step]);
+  useAnnouncement(t(`quiz.${step}.title`));
 
   function finish(chosen: Setup<BasicAspect>, chosenTheme: ThemeName): void {
     void change({ ...setupAsDefaults(chosen), theme: chosenTheme, quizDone: true });
     previewTheme(null);
     onDone();
+  }
+
+  function skip(): void {
+    finish(defaultSetup(DEFAULT_SETTINGS), DEFAULT_SETTINGS.theme);
+    if (!onLeave) return;
+    const run = (): void => {
+      void change({ ...setupAsDefaults(defaultSetup(settings)), theme: settings.theme });
+      hideToast(toast);
+    };
+    const toast = showToast({
+      kind: 'info',
+      text: t('quiz.skipped'),
+      action: { label: t('common.undo'), run },
+    });
   }
 
   return (
@@ -55,7 +70,7 @@ export function Quiz({ onDone, onLeave }: Props): ReactElement {
         step={index}
         total={STEPS.length}
         onBack={index > 0 ? stepBack : onLeave}
-        onSkip={() => finish(defaultSetup(DEFAULT_SETTINGS), DEFAULT_SETTINGS.theme)}
+        onSkip={skip}
       />
       <Page
         subject={step}
@@ -63,7 +78,12 @@ export function Quiz({ onDone, onLeave }: Props): ReactElement {
           step === 'theme' ? (
             <Button label={t('quiz.finish')} onPress={() => finish(setup, theme)} />
           ) : (
-            <Button label={t('quiz.next')} onPress={() => setIndex(index + 1)} />
+            <Button
+              label={t('quiz.next')}
+              // The last Next turns into Finish.
+              repeatable={index < STEPS.length - 2}
+              onPress={() => setIndex(index + 1)}
+            />
           )
         }
       >

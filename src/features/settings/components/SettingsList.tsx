@@ -6,7 +6,6 @@ import { Segments } from '@/components/choices/Segments';
 import { Icon } from '@/components/Icon';
 import { Page } from '@/components/Page';
 import { SETUP_PARTS } from '@/components/pickers/SetupPicker';
-import { SpacingSlider } from '@/components/pickers/SpacingSlider';
 import { ThemePicker } from '@/components/pickers/ThemePicker';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
@@ -15,6 +14,7 @@ import { useRuntime, useSettings } from '@/context/runtime';
 import { t } from '@/i18n';
 
 import { DefaultRow } from './DefaultRow';
+import { SpacingSlider } from './SpacingSlider';
 import { SwitchRow } from './SwitchRow';
 import { deleteAllDrafts } from '../flows/deleteAll';
 

@@ -15,7 +15,7 @@ export function SwitchRow({
 }: ChoiceProps<boolean> & { icon: IconName; title: string }): ReactElement {
   const styles = useStyles();
   return (
-    <Row {...row} role="switch" aria-checked={value} onPress={() => onChange(!value)}>
+    <Row {...row} repeatable role="switch" aria-checked={value} onPress={() => onChange(!value)}>
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.knob} />
       </View>

@@ -1,6 +1,6 @@
 import equal from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Rect } from '@/collage/model';
 import { absoluteRect } from '@/components/collage/absoluteRect';
@@ -9,12 +9,11 @@ import { Press } from '@/components/Press';
 import { RADIUS } from '@/constants/metrics';
 import { OVER_PHOTO } from '@/constants/palettes';
 import { useSession } from '@/context/session';
-import { themed } from '@/context/theme';
+import { themed, usePalette } from '@/context/theme';
 import { t } from '@/i18n';
 
-import { openAdjust } from '../../flows/sheets';
+import { useGestureState } from '../../gestures/context';
 import { useHighContrast } from '../../hooks/useSeparator';
-import type { TapGuard } from '../../hooks/useTapGuard';
 
 const ACTIONS = [
   { name: 'clear', label: t('adjust.clear') },
@@ -22,31 +21,38 @@ const ACTIONS = [
   { name: 'swap', label: t('adjust.swap') },
 ];
 
+export type CellContent = 'nothing' | 'photo' | 'importing' | 'missing';
+
 interface Props {
   index: number;
-  name: string;
-  holds: 'nothing' | 'photo' | 'missing';
+  name?: string;
+  holds: CellContent;
   rect: Rect;
-  guard: TapGuard;
+  radius: number;
 }
 
-/** What the editor lays over a cell: its touch target, plus sign and outline. No export sees it. */
-export const Cell = memo(function Cell({ index, name, holds, rect, guard }: Props): ReactElement {
+/** A cell's touch target, plus sign and outline. */
+export const Cell = memo(function Cell({ index, name, holds, rect, radius }: Props): ReactElement {
   const styles = useStyles();
   const session = useSession();
+  const { tapFilter } = useGestureState();
+  const { accent } = usePalette();
+  const rounded = { borderRadius: radius };
   const outlined = useHighContrast();
   const narrow = Math.min(rect.width, rect.height);
   const roomy = narrow >= 52;
   return (
     <Press
+      repeatable
       aria-label={name}
       style={absoluteRect(rect)}
-      onPress={() => guard.allowsTap() && session.tapCell(index)}
+      onPress={() => tapFilter.allowsTap() && session.tapCell(index)}
       accessibilityActions={holds === 'nothing' ? [] : ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-        session.touchCell(index);
-        if (actionName === 'clear') session.clearCell(index);
-        else openAdjust(session, actionName === 'swap');
+        if (actionName === 'clear') return session.clearCell(index);
+        session.chooseCell(index);
+        session.openPanel('adjust');
+        if (actionName === 'swap') session.toggleSwapping();
       }}
     >
       {({ pressed }) => (
@@ -54,14 +60,18 @@ export const Cell = memo(function Cell({ index, name, holds, rect, guard }: Prop
           style={[
             StyleSheet.absoluteFill,
             styles.marks,
-            holds === 'missing' && styles.missing,
+            rounded,
+            (holds === 'missing' || holds === 'importing') && styles.undrawn,
             pressed && styles.pressed,
           ]}
         >
           {holds === 'nothing' && !outlined && (
-            <View style={[StyleSheet.absoluteFill, styles.dashes, { margin: roomy ? 3 : 1 }]} />
+            <View
+              style={[StyleSheet.absoluteFill, styles.dashes, rounded, { margin: roomy ? 3 : 1 }]}
+            />
           )}
-          {holds !== 'photo' && (
+          {holds === 'importing' && <ActivityIndicator aria-hidden color={accent} />}
+          {(holds === 'nothing' || holds === 'missing') && (
             <View style={roomy && holds === 'nothing' && styles.disc}>
               {holds === 'nothing' ? (
                 <Icon name="plus" tone="accent" size={Math.min(20, narrow * 0.7)} />
@@ -71,8 +81,8 @@ export const Cell = memo(function Cell({ index, name, holds, rect, guard }: Prop
             </View>
           )}
           {outlined && (
-            <View testID="cell-outline" style={[StyleSheet.absoluteFill, styles.outline]}>
-              <View style={styles.counterLine} />
+            <View testID="cell-outline" style={[StyleSheet.absoluteFill, styles.outline, rounded]}>
+              <View style={[styles.counterLine, { borderRadius: Math.max(0, radius - 2) }]} />
             </View>
           )}
         </View>
@@ -83,7 +93,7 @@ export const Cell = memo(function Cell({ index, name, holds, rect, guard }: Prop
 
 const useStyles = themed((colors) => ({
   marks: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  missing: { backgroundColor: colors.fill },
+  undrawn: { backgroundColor: colors.fill },
   pressed: { backgroundColor: OVER_PHOTO.dim },
   dashes: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
   disc: {

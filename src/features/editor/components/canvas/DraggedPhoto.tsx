@@ -2,72 +2,52 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { Rect } from '@/collage/model';
 import { wholeOf } from '@/collage/rect';
+import type { Picture, Scene } from '@/collage/scene';
 import { absoluteRect } from '@/components/collage/absoluteRect';
-import { PictureView, type PictureProps } from '@/components/collage/PictureView';
+import { PictureView, type PictureSource } from '@/components/collage/PictureView';
 import { SHADOW } from '@/constants/metrics';
-import { OVER_PHOTO } from '@/constants/palettes';
-import { themed } from '@/context/theme';
 
-import type { Drag } from '../../hooks/useCanvasGestures';
+import type { CellTouch } from '../../gestures/useCellGestures';
 
-function Target({
-  index,
-  rect,
-  drag,
-}: {
-  index: number;
-  rect: Rect;
-  drag: SharedValue<Drag>;
-}): ReactElement {
-  const styles = useStyles();
-  const marked = useAnimatedStyle(() => ({ opacity: drag.get().over === index ? 1 : 0 }));
-  return <Animated.View testID="drop-target" style={[absoluteRect(rect), styles.target, marked]} />;
+interface Props {
+  scene: Scene;
+  picture: Picture;
+  source: PictureSource | null;
+  touch: SharedValue<CellTouch>;
 }
 
-interface Props extends Pick<PictureProps, 'picture' | 'source' | 'radius'> {
-  /** In points. */
-  cells: Rect[];
-  drag: SharedValue<Drag>;
-}
-
-/** A photo in the air: its own cell fades, it follows the finger, and the cell beneath is marked. */
-export function DraggedPhoto({ picture, source, radius, cells, drag }: Props): ReactElement {
-  const styles = useStyles();
-  const following = useAnimatedStyle(() => ({
-    transform: [{ translateX: drag.get().dx }, { translateY: drag.get().dy }, { scale: 0.8 }],
-  }));
+/** A cell's photo on its way to another: its own cell fades, and it follows the finger. */
+export function DraggedPhoto({ scene, picture, source, touch }: Props): ReactElement {
+  const following = useAnimatedStyle(() => {
+    const { start, at } = touch.get();
+    return {
+      transform: [{ translateX: at.x - start.x }, { translateY: at.y - start.y }, { scale: 0.8 }],
+    };
+  });
+  const inPlace = {
+    ...absoluteRect(picture.rect),
+    backgroundColor: scene.background,
+    borderRadius: scene.radius,
+  };
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      {cells.map((rect, index) =>
-        index === picture.cell ? (
-          <View key={index} style={[absoluteRect(rect), styles.vacated]} />
-        ) : (
-          <Target key={index} index={index} rect={rect} drag={drag} />
-        ),
-      )}
-      <Animated.View
-        testID="lifted-photo"
-        style={[absoluteRect(picture.rect), styles.photo, following]}
-      >
-        <PictureView
-          picture={{ ...picture, rect: wholeOf(picture.rect) }}
-          source={source}
-          radius={radius}
-        />
+    <>
+      <View style={[inPlace, styles.vacated]} />
+      <Animated.View testID="dragged-photo" style={[inPlace, styles.photo, following]}>
+        {source && (
+          <PictureView
+            picture={{ ...picture, rect: wholeOf(picture.rect) }}
+            source={source}
+            radius={scene.radius}
+          />
+        )}
       </Animated.View>
-    </View>
+    </>
   );
 }
 
-const useStyles = themed((colors) => ({
-  layer: { pointerEvents: 'none' },
-  vacated: { backgroundColor: colors.canvas, opacity: 0.75 },
-  target: {
-    borderWidth: 3,
-    borderColor: colors.accent,
-    boxShadow: `inset 0 0 0 2px ${OVER_PHOTO.light}`,
-  },
-  photo: { backgroundColor: colors.canvas, boxShadow: SHADOW.floating },
-}));
+const styles = StyleSheet.create({
+  vacated: { opacity: 0.75, pointerEvents: 'none' },
+  // A large photo lets the ring of a small cell show through.
+  photo: { opacity: 0.85, boxShadow: SHADOW.floating, pointerEvents: 'none' },
+});

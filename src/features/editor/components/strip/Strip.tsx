@@ -1,9 +1,9 @@
-import { useDeferredValue, useRef, type ReactElement } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { MAX_IN_STRIP } from '@/collage/model';
 import { stripOf } from '@/collage/workspace';
+import { AccessNotice } from '@/components/AccessNotice';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Press } from '@/components/Press';
@@ -11,16 +11,18 @@ import { Text } from '@/components/Text';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 import { themed, usePalette } from '@/context/theme';
+import { useCompact } from '@/hooks/useCompact';
 import { t } from '@/i18n';
 
-import { AccessNotice } from './AccessNotice';
 import { StripHeader } from './StripHeader';
-import { RING_ROOM, Thumbnail } from './Thumbnail';
+import { RING_ROOM } from './Thumbnail';
+import { ThumbnailList } from './ThumbnailList';
 import { addPhotos } from '../../flows/addPhotos';
 
 /** A compact strip has smaller thumbnails and no header, which leaves a small phone more canvas. */
-export function Strip({ compact }: { compact: boolean }): ReactElement {
+export function Strip(): ReactElement {
   const styles = useStyles();
+  const compact = useCompact();
   const { accent } = usePalette();
   const session = useSession();
   const slots = useEditor(useShallow(({ workspace }) => stripOf(workspace)));
@@ -28,19 +30,11 @@ export function Strip({ compact }: { compact: boolean }): ReactElement {
   const denied = useEditor((state) => state.accessDenied);
   const removable = useEditor((state) => (compact ? state.selectedPhotoId : null));
   const side = compact ? 52 : 64;
-  // The editor's first frame holds only the thumbnails in view; the rest follow straight after.
-  const drawn = useDeferredValue(MAX_IN_STRIP, 5);
-
-  const scroller = useRef<ScrollView>(null);
-  const showArrivals = (): void => {
-    const first = slots.findIndex(({ photo }) => !photo);
-    if (first > 0) scroller.current?.scrollTo({ x: (first - 0.5) * (side + 2 * RING_ROOM) });
-  };
 
   return (
     <View>
       {!compact && <StripHeader />}
-      {denied && <AccessNotice />}
+      {denied && <AccessNotice style={styles.notice} />}
       <View style={styles.row}>
         <Press
           aria-label={t('strip.addName')}
@@ -62,25 +56,7 @@ export function Strip({ compact }: { compact: boolean }): ReactElement {
             {t('strip.empty')}
           </Text>
         ) : (
-          <ScrollView
-            testID="strip"
-            ref={scroller}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            onContentSizeChange={showArrivals}
-            contentContainerStyle={styles.photos}
-          >
-            {slots.slice(0, drawn).map(({ id, photo }, index) => (
-              <Thumbnail
-                key={id}
-                id={id}
-                ready={!!photo}
-                position={index + 1}
-                total={slots.length}
-                side={side}
-              />
-            ))}
-          </ScrollView>
+          <ThumbnailList slots={slots} side={side} />
         )}
         {removable && (
           <IconButton
@@ -105,5 +81,5 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.tint,
   },
   invitation: { marginLeft: SPACE.sm, marginRight: SPACE.md },
-  photos: { paddingRight: SPACE.md - RING_ROOM },
+  notice: { marginHorizontal: SPACE.md, marginVertical: SPACE.xs },
 }));

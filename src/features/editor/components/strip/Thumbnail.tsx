@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type RefObject } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { GestureDetector, type FlatList } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
 import { timesPlaced } from '@/collage/edits';
 import { collageOf } from '@/collage/workspace';
@@ -15,12 +15,15 @@ import { useEditor, useSession } from '@/context/session';
 import { themed, usePalette } from '@/context/theme';
 import { t } from '@/i18n';
 
-import { useSwipeAway } from '../../hooks/useSwipeAway';
-import { useTapGuard } from '../../hooks/useTapGuard';
+import { useGestureState } from '../../gestures/context';
+import { useThumbnailDrag } from '../../gestures/useThumbnailDrag';
 
 /** Around each thumbnail, for the ring that marks the chosen one. */
 export const RING_ROOM = SPACE.xs;
-const ACTIONS = [{ name: 'remove', label: t('strip.remove') }];
+const ACTIONS = [
+  { name: 'place', label: t('strip.place') },
+  { name: 'remove', label: t('strip.remove') },
+];
 
 function nameOf(photo: number, total: number, times: number): string {
   const name = t('strip.photo', { photo, total });
@@ -36,6 +39,7 @@ interface Props {
   position: number;
   total: number;
   side: number;
+  strip: RefObject<FlatList | null>;
 }
 
 export const Thumbnail = memo(function Thumbnail({
@@ -44,6 +48,7 @@ export const Thumbnail = memo(function Thumbnail({
   position,
   total,
   side,
+  strip,
 }: Props): ReactElement {
   const styles = useStyles();
   const { accent } = usePalette();
@@ -51,20 +56,29 @@ export const Thumbnail = memo(function Thumbnail({
   const uri = useEditor(({ uris }) => uris[id]?.thumb);
   const selected = useEditor(({ selectedPhotoId }) => selectedPhotoId === id);
   const times = useEditor(({ workspace }) => timesPlaced(collageOf(workspace), id));
-  const guard = useTapGuard();
-  const swipe = useSwipeAway(id, ready, guard);
+  const { tapFilter, draggedPhoto } = useGestureState();
+  const dragged = useStore(draggedPhoto, ({ photoId }) => photoId === id);
+  const gesture = useThumbnailDrag(id, ready, strip);
+
+  function placeInFirstEmptyCell(): void {
+    const cell = collageOf(session.store.getState().workspace).cells.indexOf(null);
+    if (cell < 0) session.notify(t('hint.noEmptyCell'));
+    else session.placePhoto(id, cell);
+  }
 
   return (
-    <GestureDetector gesture={swipe.gesture} touchAction="pan-x">
-      <Animated.View style={swipe.style}>
+    <GestureDetector gesture={gesture} touchAction="pan-x">
+      <View collapsable={false} style={dragged && styles.dragged}>
         <Press
           aria-label={nameOf(position, total, times)}
-          aria-pressed={selected}
-          accessibilityState={{ selected }}
+          repeatable
+          aria-selected={selected}
           accessibilityActions={ACTIONS}
-          onAccessibilityAction={() => session.removePhoto(id)}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'place' ? placeInFirstEmptyCell() : session.removePhoto(id)
+          }
           disabled={!ready}
-          onPress={() => guard.allowsTap() && session.select(id)}
+          onPress={() => tapFilter.allowsTap() && session.select(id)}
           style={[styles.ring, selected && styles.selected]}
         >
           <View style={[styles.photo, { width: side, height: side }]}>
@@ -74,22 +88,25 @@ export const Thumbnail = memo(function Thumbnail({
               <Image
                 source={{ uri }}
                 cachePolicy="memory"
-                loading="eager"
-                draggable={false}
+
                 accessibilityLabel=""
                 style={StyleSheet.absoluteFill}
               />
             )}
             {times > 0 && (
               <View style={[styles.badge, styles.count]}>
-                <Text
-                  variant="caption"
-                  weight="semibold"
-                  allowFontScaling={false}
-                  style={styles.digits}
-                >
-                  {times}
-                </Text>
+                {times === 1 ? (
+                  <Icon name="grid" size={11} color={OVER_PHOTO.light} />
+                ) : (
+                  <Text
+                    variant="caption"
+                    weight="semibold"
+                    allowFontScaling={false}
+                    style={styles.digits}
+                  >
+                    {times}
+                  </Text>
+                )}
               </View>
             )}
             {selected && (
@@ -99,7 +116,7 @@ export const Thumbnail = memo(function Thumbnail({
             )}
           </View>
         </Press>
-      </Animated.View>
+      </View>
     </GestureDetector>
   );
 });
@@ -111,6 +128,7 @@ const useStyles = themed((colors) => ({
     borderColor: 'transparent',
     borderRadius: RADIUS.lg,
   },
+  dragged: { opacity: 0.35 },
   selected: { borderColor: colors.accent },
   photo: {
     alignItems: 'center',

@@ -1,0 +1,126 @@
+import { use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { COLUMN_WIDTH, RADIUS, SHADOW, SPACE } from '@/constants/metrics';
+import { themed } from '@/context/theme';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useCompact } from '@/hooks/useCompact';
+import { useMotion } from '@/hooks/useMotion';
+
+import { ScrollColumn } from '../ScrollColumn';
+import { Text } from '../Text';
+import { OverlayContext } from './Overlay';
+import { Title } from './Title';
+
+const LOWERED = { transform: [{ translateY: 96 }] };
+const RAISED = { transform: [{ translateY: 0 }] };
+const RISE = { from: LOWERED, to: RAISED };
+const SINK = { from: RAISED, to: LOWERED };
+const CLOSING_DISTANCE = 72;
+const CLOSING_SPEED = 900;
+
+export interface PanelProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** Beside the title. */
+  aside?: ReactNode;
+  children: ReactNode;
+  /** Held in view beneath what scrolls. */
+  footer?: ReactNode;
+}
+
+/** The card at the foot of the screen, which rises into place and closes when pulled down. */
+export function Panel({ title, subtitle, aside, children, footer }: PanelProps): ReactElement {
+  const styles = useStyles();
+  const gap = useCompact() ? SPACE.xs : 12;
+  const paddingBottom = useBottomPadding();
+  const { closing, dismiss } = use(OverlayContext);
+  const slide = useMotion(closing ? SINK : RISE);
+  const [scrolls, setScrolls] = useState(false);
+
+  const pulled = useSharedValue(0);
+  const following = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(0, pulled.get()) }],
+  }));
+  const pull = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetY(8)
+        .onUpdate(({ translationY }) => pulled.set(translationY))
+        .onEnd(({ translationY, velocityY }) => {
+          if (dismiss && (translationY > CLOSING_DISTANCE || velocityY > CLOSING_SPEED))
+            scheduleOnRN(dismiss);
+          else pulled.set(withSpring(0));
+        }),
+    [dismiss, pulled],
+  );
+
+  return (
+    <Animated.View style={[styles.frame, slide]}>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={dismiss}
+        style={[styles.panel, { paddingBottom }, following]}
+      >
+        <GestureDetector gesture={pull}>
+          <View style={[styles.grip, { paddingBottom: gap, gap: gap / 2 }]}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <Title>{title}</Title>
+                {subtitle && (
+                  <Text variant="small" tone="muted">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              {aside}
+            </View>
+          </View>
+        </GestureDetector>
+        <ScrollColumn
+          onScrollable={setScrolls}
+          style={[styles.scroller, scrolls && styles.ruled]}
+          contentContainerStyle={[styles.body, { gap }]}
+        >
+          {children}
+        </ScrollColumn>
+        {footer && <View style={[styles.body, { paddingTop: gap }]}>{footer}</View>}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  frame: { width: '100%', maxWidth: COLUMN_WIDTH, flexShrink: 1, alignSelf: 'center' },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    boxShadow: `0 0 0 1px ${colors.hairline}, ${SHADOW.floating}`,
+  },
+  grip: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
+  handle: {
+    width: 40,
+    height: 5,
+    borderRadius: RADIUS.pill,
+    alignSelf: 'center',
+    backgroundColor: colors.hairline,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  titles: { flexShrink: 1 },
+  scroller: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: 'transparent' },
+  ruled: { borderColor: colors.hairline },
+  body: { paddingHorizontal: SPACE.md },
+}));

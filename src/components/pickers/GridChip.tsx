@@ -1,0 +1,38 @@
+import { memo, type ReactElement } from 'react';
+
+import { gridLabel, gridLayout } from '@/collage/grid';
+import type { Grid } from '@/collage/model';
+import { t } from '@/i18n';
+
+import { Chip, GLYPH_BOX } from '../choices/Chip';
+import { LayoutGlyph } from '../LayoutGlyph';
+
+interface Props {
+  grid: Grid;
+  chosen: boolean;
+  onChoose(grid: Grid): void;
+}
+
+export const GridChip = memo(function GridChip({ grid, chosen, onChoose }: Props): ReactElement {
+  return (
+    <Chip
+      title={gridLabel(grid)}
+      name={t('setup.gridName', {
+        grid: gridLabel(grid),
+        rows: t('setup.rowCount', { count: grid.rows }),
+        cols: t('setup.colCount', { count: grid.cols }),
+      })}
+      chosen={chosen}
+      glyph={(color) => (
+        <LayoutGlyph
+          layout={gridLayout(grid)}
+          size={GLYPH_BOX}
+          gap={2}
+          radius={2}
+          colors={[color]}
+        />
+      )}
+      onPress={() => onChoose(grid)}
+    />
+  );
+});

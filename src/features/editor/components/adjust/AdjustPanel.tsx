@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+
+import { enlargementOf, pictureIn, type Picture } from '@/collage/scene';
+import { collageOf } from '@/collage/workspace';
+import { Button } from '@/components/Button';
+import { Panel } from '@/components/overlays/Panel';
+import { Text } from '@/components/Text';
+import { useEditor, useSession } from '@/context/session';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCompact } from '@/hooks/useCompact';
+import { useScene } from '@/hooks/useScene';
+import { t } from '@/i18n';
+import type { en } from '@/i18n/en';
+import type { EditorState } from '@/stores/editor/state';
+
+import { CellStepper } from './CellStepper';
+import { CropOnlyNotice } from './CropOnlyNotice';
+import { FramingControls } from './FramingControls';
+import { PlacementTools } from './PlacementTools';
+
+/** A photo enlarged by more than this may look soft. */
+const SHARP_ENLARGEMENT = 2;
+
+function statusOf(
+  { swapping, uris }: EditorState,
+  picture?: Picture,
+): keyof typeof en.adjust.status {
+  if (swapping) return 'swapping';
+  if (!picture) return 'empty';
+  if (!uris[picture.photo.id]) return 'missing';
+  if (enlargementOf(picture) > SHARP_ENLARGEMENT) return 'soft';
+  return picture.fit === 'crop' ? 'movable' : 'whole';
+}
+
+/** The controls for the chosen cell, under a canvas that stays in view. */
+export function AdjustPanel(): ReactElement {
+  const { closePanel } = useSession();
+  const scene = useScene();
+  const cell = useEditor(({ chosenCell }) => chosenCell ?? 0);
+  const fit = useEditor(({ workspace }) => collageOf(workspace).fit);
+  const picture = pictureIn(scene, cell);
+  const status = useEditor((state) => statusOf(state, picture));
+  const urgent = status === 'soft' || status === 'swapping';
+  useAnnouncement(urgent ? t(`adjust.status.${status}`) : null);
+
+  return (
+    <Panel
+      title={t('editor.tools.adjust')}
+      subtitle={
+        <>
+          {status !== 'swapping' &&
+            `${t('adjust.cell', { cell: cell + 1, total: scene.cells.length })} · `}
+          <Text
+            variant="small"
+            weight={urgent ? 'medium' : 'regular'}
+            tone={status === 'soft' ? 'danger' : 'muted'}
+          >
+            {t(`adjust.status.${status}`)}
+          </Text>
+        </>
+      }
+      aside={<CellStepper cell={cell} />}
+      footer={<Button small={useCompact()} label={t('common.done')} onPress={closePanel} />}
+    >
+      {fit === 'crop' ? (
+        <FramingControls
+          picture={picture?.fit === 'crop' && status !== 'missing' ? picture : undefined}
+        />
+      ) : (
+        <CropOnlyNotice fit={fit} />
+      )}
+      <PlacementTools cell={cell} />
+    </Panel>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { Scene } from '@/collage/scene';
+import { absoluteRect } from '@/components/collage/absoluteRect';
+import { themed } from '@/context/theme';
+
+import { useGestureState } from '../../gestures/context';
+
+/** Marks the chosen cell. */
+export function CellRing({
+  scene,
+  cell,
+}: {
+  scene: Scene;
+  cell: number;
+}): ReactElement | undefined {
+  const styles = useStyles();
+  const rect = scene.cells[cell];
+  return (
+    rect && (
+      <View
+        testID="cell-ring"
+        style={[absoluteRect(rect), styles.ring, { borderRadius: scene.radius }]}
+      />
+    )
+  );
+}
+
+/** Marks the cell that a dragged photo would land in. */
+export function DropRing({ scene: { cells, radius } }: { scene: Scene }): ReactElement {
+  const styles = useStyles();
+  const { dropCell } = useGestureState();
+  const following = useAnimatedStyle(() => {
+    const rect = cells[dropCell.get()];
+    return rect
+      ? { opacity: 1, left: rect.x, top: rect.y, width: rect.width, height: rect.height }
+      : { opacity: 0 };
+  });
+  return (
+    <Animated.View testID="drop-ring" style={[styles.ring, { borderRadius: radius }, following]} />
+  );
+}
+
+const useStyles = themed((colors) => ({
+  // One line is dark and the other light, so the ring shows on any photo or background.
+  ring: {
+    position: 'absolute',
+    borderWidth: 2,
+    borderColor: colors.canvas,
+    boxShadow: `0 0 0 3px ${colors.accent}`,
+    pointerEvents: 'none',
+  },
+}));

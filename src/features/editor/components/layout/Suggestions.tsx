@@ -1,0 +1,115 @@
+import equal from 'fast-deep-equal';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+
+import { changeLayout } from '@/collage/edits';
+import { placementsToFit, suggestionsFor } from '@/collage/fitting';
+import { layOut, type Scene } from '@/collage/scene';
+import { Choice } from '@/components/choices/Choice';
+import { CollageView } from '@/components/collage/CollageView';
+import { scaleScene } from '@/components/collage/scaleScene';
+import { ScrollRow } from '@/components/ScrollRow';
+import { Section } from '@/components/Section';
+import { RADIUS, SPACE, TOUCH } from '@/constants/metrics';
+import { useEditor, useSession } from '@/context/session';
+import { themed, usePalette } from '@/context/theme';
+import { useCompact } from '@/hooks/useCompact';
+import { t } from '@/i18n';
+import { shownCollage, usableContent } from '@/stores/editor/state';
+
+const RING_ROOM = SPACE.xs;
+
+const Miniature = memo(function Miniature({ scene }: { scene: Scene }): ReactElement {
+  const uris = useEditor((state) => state.uris);
+  return (
+    <CollageView
+      scene={scene}
+      sourceOf={({ photo }) => {
+        const uri = uris[photo.id]?.thumb;
+        return uri ? { uri } : null;
+      }}
+    />
+  );
+});
+
+/** "For your 7 photos": layouts that fit them, each drawn with the photos themselves. */
+export const Suggestions = memo(function Suggestions(): ReactElement | null {
+  const styles = useStyles();
+  const { canvas } = usePalette();
+  const { preview, longEdge } = useSession();
+  const side = useCompact() ? 56 : 72;
+  const workspace = useEditor((state) => state.workspace);
+  const uris = useEditor((state) => state.uris);
+  const content = useMemo(() => usableContent({ workspace, uris }), [workspace, uris]);
+  const placements = useMemo(() => placementsToFit(content), [content]);
+
+  // Null at first, so that the panel paints before any layout is searched for.
+  const aspect = useDeferredValue(
+    useEditor((state) => shownCollage(state).aspect),
+    null,
+  );
+  const suggestions = useMemo(
+    () =>
+      (aspect ? suggestionsFor(content, aspect) : []).map(({ layout, kind }) => {
+        const collage = {
+          ...content.collage,
+          layout,
+          cells: placements,
+          aspect: aspect ?? content.collage.aspect,
+        };
+        return {
+          layout,
+          kind,
+          scene: scaleScene(layOut({ ...content, collage }, longEdge, canvas), side / longEdge),
+        };
+      }),
+    [content, placements, aspect, longEdge, canvas, side],
+  );
+  const chosen = useEditor((state) => {
+    const { layout, cells } = shownCollage(state);
+    return cells.every(Boolean) ? suggestions.findIndex((each) => equal(each.layout, layout)) : -1;
+  });
+
+  if (placements.length === 0) return null;
+  const title = t('layout.forPhotos', { count: placements.length });
+  return (
+    <Section title={title}>
+      <ScrollRow
+        role="radiogroup"
+        aria-label={title}
+        gap={2}
+        style={{ height: side + 2 * RING_ROOM }}
+      >
+        {suggestions.map(({ layout, kind, scene }, index) => (
+          <Choice
+            key={index}
+            name={t('layout.suggestion', {
+              number: index + 1,
+              total: suggestions.length,
+              words: t(`layout.kind.${kind}`),
+            })}
+            chosen={index === chosen}
+            onPress={() => preview(changeLayout(layout, placements))}
+            style={[styles.choice, index === chosen && styles.chosen]}
+          >
+            <Miniature scene={scene} />
+          </Choice>
+        ))}
+      </ScrollRow>
+    </Section>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  choice: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: RING_ROOM - 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.sm,
+  },
+  chosen: { borderColor: colors.accent },
+}));

@@ -1,0 +1,71 @@
+import { createContext, use, useMemo, useRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+import type { ScrollView } from 'react-native-gesture-handler';
+import {
+  useAnimatedRef,
+  useSharedValue,
+  type AnimatedRef,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Framing, Point, Rect } from '@/collage/model';
+
+import { createTapFilter, type TapFilter } from './tapFilter';
+
+export const NO_CELL = -1;
+
+/** What letting go of a dragged thumbnail would do. */
+export type DragOutcome = 'nothing' | 'place' | 'remove';
+
+export interface LiveFraming {
+  cell: number;
+  framing: Framing;
+}
+
+/** What the editor's gestures share with the views that follow them on the UI thread. */
+export interface GestureState {
+  tapFilter: TapFilter;
+  /** Android's would take a vertical drag before any gesture has begun, unless the gesture blocks it. */
+  scroller: RefObject<ScrollView | null>;
+  canvas: AnimatedRef<View>;
+  /** The cells' areas on the canvas, in points. */
+  areas: SharedValue<Rect[]>;
+  /** The cell that a dragged photo would land in. */
+  dropCell: SharedValue<number>;
+  /** A dragged thumbnail, in the window. */
+  thumbnailDrag: SharedValue<Point & { outcome: DragOutcome }>;
+  draggedPhoto: StoreApi<{ photoId: string | null }>;
+  /** A framing that fingers or the zoom slider are changing, until it is committed. */
+  liveFraming: SharedValue<LiveFraming | null>;
+}
+
+export const GestureContext = createContext<GestureState | null>(null);
+
+export function useNewGestureState(): GestureState {
+  const scroller = useRef<ScrollView>(null);
+  const canvas = useAnimatedRef<View>();
+  const areas = useSharedValue<Rect[]>([]);
+  const dropCell = useSharedValue(NO_CELL);
+  const thumbnailDrag = useSharedValue({ x: 0, y: 0, outcome: 'nothing' as DragOutcome });
+  const liveFraming = useSharedValue<LiveFraming | null>(null);
+  return useMemo(
+    () => ({
+      scroller,
+      canvas,
+      areas,
+      dropCell,
+      thumbnailDrag,
+      liveFraming,
+      tapFilter: createTapFilter(),
+      draggedPhoto: createStore<{ photoId: string | null }>(() => ({ photoId: null })),
+    }),
+    [canvas, areas, dropCell, thumbnailDrag, liveFraming],
+  );
+}
+
+export function useGestureState(): GestureState {
+  const state = use(GestureContext);
+  if (!state) throw new Error('useGestureState needs a GestureContext above it');
+  return state;
+}
