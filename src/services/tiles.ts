@@ -43,10 +43,8 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
     return uri;
   }
 
-  async function make(picture: Picture, signal: AbortSignal): Promise<string> {
+  async function make(picture: Picture, copy: string, signal: AbortSignal): Promise<string> {
     const { cell, photo, rect } = picture;
-    const copy = await files.locate(folder, photo.copyName);
-    if (!copy) throw new Failure('photoMissing', { cell });
     const known = ready.get(keyOf(picture));
     // The system may empty the cache at any time.
     if (known && (await files.size(known)) > 0) return known;
@@ -62,10 +60,10 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
   }
 
   /** Waits for any earlier attempt at the same tile, whose file it then finds ready. */
-  function tileFor(picture: Picture, signal: AbortSignal): Promise<string> {
+  function tileFor(picture: Picture, copy: string, signal: AbortSignal): Promise<string> {
     const key = keyOf(picture);
     const tile: Promise<string> = Promise.allSettled([cutting.get(key)])
-      .then(() => make(picture, signal))
+      .then(() => make(picture, copy, signal))
       .finally(() => cutting.get(key) === tile && cutting.delete(key));
     cutting.set(key, tile);
     return tile;
@@ -74,9 +72,13 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
   return {
     async cut(pictures, signal, onProgress) {
       const tiles = new Map<number, string>();
+      const stored = await files.locateAll(folder);
       await Promise.all(
         pictures.map(async (picture) => {
-          tiles.set(picture.cell, await tileFor(uprightPicture(picture), signal));
+          const { cell, photo } = picture;
+          const copy = stored.get(photo.copyName);
+          if (!copy) throw new Failure('photoMissing', { cell });
+          tiles.set(cell, await tileFor(uprightPicture(picture), copy, signal));
           onProgress?.(tiles.size);
         }),
       );

@@ -31,7 +31,7 @@ export interface ExportState {
   cancel(): boolean;
 }
 
-export const canCancel = ({ phase }: ExportStatus): boolean =>
+const canCancel = ({ phase }: ExportStatus): boolean =>
   phase === 'cutting' || phase === 'capturing' || phase === 'encoding';
 
 export function createExportStore(exporter: Exporter, tiles: Tiles): StoreApi<ExportState> {
