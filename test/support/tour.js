@@ -76,6 +76,7 @@ export async function tour(app, theme, stop) {
   await visit('delete-all', 'Done', 'Delete all drafts');
   await visit('retake', 'Cancel', 'Retake quiz');
   await visit('skipped-quiz', 'Skip');
+  await app.tap('Undo');
 
   await reopen('?photos=denied&gallery=denied');
   await visit('denied-contrast', 'Add photos');

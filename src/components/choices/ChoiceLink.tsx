@@ -8,6 +8,8 @@ import { Icon } from '../Icon';
 import { Press, type PressProps } from '../Press';
 import { Text } from '../Text';
 
+const SLOP = (TOUCH - TYPE.small.lineHeight) / 2;
+
 /** The words beside a section's title that unfold more choices. */
 export function ChoiceLink({
   label,
@@ -27,8 +29,8 @@ export function ChoiceLink({
 const styles = StyleSheet.create({
   // A full touch target, in no more room than the title takes.
   link: {
-    minHeight: TOUCH,
-    marginVertical: (TYPE.label.lineHeight - TOUCH) / 2,
+    paddingVertical: SLOP,
+    marginVertical: -SLOP,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

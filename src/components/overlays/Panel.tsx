@@ -5,9 +5,9 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { COLUMN_WIDTH, RADIUS, SHADOW, SPACE } from '@/constants/metrics';
+import type { Tone } from '@/constants/palettes';
 import { themed } from '@/context/theme';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
-import { useCompact } from '@/hooks/useCompact';
 import { useMotion } from '@/hooks/useMotion';
 
 import { ScrollColumn } from '../ScrollColumn';
@@ -21,25 +21,44 @@ const RISE = { from: LOWERED, to: RAISED };
 const SINK = { from: RAISED, to: LOWERED };
 const CLOSING_DISTANCE = 72;
 const CLOSING_SPEED = 900;
+/** Large type can make the header taller than this. The subtitle then scrolls with the rest. */
+const MAX_HEADER_HEIGHT = 100;
 
 export interface PanelProps {
   title: string;
-  subtitle?: ReactNode;
+  subtitle?: string;
+  subtitleTone?: Tone;
   /** Beside the title. */
   aside?: ReactNode;
   children: ReactNode;
   /** Held in view beneath what scrolls. */
   footer?: ReactNode;
+  /** Packed tight, to leave a short phone its canvas. */
+  dense?: boolean;
 }
 
 /** The card at the foot of the screen, which rises into place and closes when pulled down. */
-export function Panel({ title, subtitle, aside, children, footer }: PanelProps): ReactElement {
+export function Panel({
+  title,
+  subtitle,
+  subtitleTone = 'muted',
+  aside,
+  children,
+  footer,
+  dense,
+}: PanelProps): ReactElement {
   const styles = useStyles();
-  const gap = useCompact() ? SPACE.xs : 12;
+  const gap = dense ? SPACE.xs : 12;
   const paddingBottom = useBottomPadding();
   const { closing, dismiss } = use(OverlayContext);
   const slide = useMotion(closing ? SINK : RISE);
   const [scrolls, setScrolls] = useState(false);
+  const [crowded, setCrowded] = useState(false);
+  const caption = subtitle && (
+    <Text variant="small" tone={subtitleTone}>
+      {subtitle}
+    </Text>
+  );
 
   const pulled = useSharedValue(0);
   const following = useAnimatedStyle(() => ({
@@ -69,14 +88,15 @@ export function Panel({ title, subtitle, aside, children, footer }: PanelProps):
         <GestureDetector gesture={pull}>
           <View style={[styles.grip, { paddingBottom: gap, gap: gap / 2 }]}>
             <View style={styles.handle} />
-            <View style={styles.header}>
+            <View
+              style={styles.header}
+              onLayout={({ nativeEvent }) =>
+                nativeEvent.layout.height > MAX_HEADER_HEIGHT && setCrowded(true)
+              }
+            >
               <View style={styles.titles}>
                 <Title>{title}</Title>
-                {subtitle && (
-                  <Text variant="small" tone="muted">
-                    {subtitle}
-                  </Text>
-                )}
+                {!crowded && caption}
               </View>
               {aside}
             </View>
@@ -87,6 +107,7 @@ export function Panel({ title, subtitle, aside, children, footer }: PanelProps):
           style={[styles.scroller, scrolls && styles.ruled]}
           contentContainerStyle={[styles.body, { gap }]}
         >
+          {crowded && caption}
           {children}
         </ScrollColumn>
         {footer && <View style={[styles.body, { paddingTop: gap }]}>{footer}</View>}

@@ -28,6 +28,7 @@ const chipsFor = <A extends Aspect>(
   aspects.map((aspect) => (
     <Chip
       key={aspect}
+      scrolling={MORE_ASPECTS.includes(aspect)}
       title={aspectLabel(aspect)}
       chosen={aspect === value}
       glyph={(borderColor) => (

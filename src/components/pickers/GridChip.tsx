@@ -10,10 +10,11 @@ import { LayoutGlyph } from '../LayoutGlyph';
 interface Props {
   grid: Grid;
   chosen: boolean;
+  scrolling?: boolean;
   onChoose(grid: Grid): void;
 }
 
-export const GridChip = memo(function GridChip({ grid, chosen, onChoose }: Props): ReactElement {
+export const GridChip = memo(function GridChip({ grid, onChoose, ...chip }: Props): ReactElement {
   return (
     <Chip
       title={gridLabel(grid)}
@@ -22,7 +23,7 @@ export const GridChip = memo(function GridChip({ grid, chosen, onChoose }: Props
         rows: t('setup.rowCount', { count: grid.rows }),
         cols: t('setup.colCount', { count: grid.cols }),
       })}
-      chosen={chosen}
+      {...chip}
       glyph={(color) => (
         <LayoutGlyph
           layout={gridLayout(grid)}

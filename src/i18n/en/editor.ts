@@ -139,7 +139,7 @@ export const editor = {
     showWhole: 'Show whole',
     swap: 'Swap',
     clear: 'Clear',
-    cropOnly: 'Moving and zooming apply in Crop. {{fit}} always shows the whole photo.',
+    cropOnly: 'Moving and zooming apply in Crop',
     switchToCrop: 'Switch to Crop',
   },
   export: {

@@ -54,7 +54,7 @@ export const Editor = memo(function Editor({ onBack, onExport }: Props): ReactEl
 const styles = StyleSheet.create({
   middle: { flex: 1 },
   // A panel that would take more than the rest scrolls instead.
-  abovePanel: { minHeight: '38%' },
+  abovePanel: { minHeight: '37%' },
   content: { flexGrow: 1 },
   // Still mounted, so that the strip keeps its place and the panel closes quickly.
   hidden: { position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0, pointerEvents: 'none' },

@@ -38,7 +38,12 @@ export function PreviewPanel({ warning, ...panel }: Props): ReactElement {
     />,
   ];
   return compact ? (
-    <Panel {...panel} footer={warning} aside={<View style={styles.buttons}>{buttons}</View>} />
+    <Panel
+      {...panel}
+      dense
+      footer={warning}
+      aside={<View style={styles.buttons}>{buttons}</View>}
+    />
   ) : (
     <Panel {...panel} aside={warning} footer={<EvenRow>{buttons}</EvenRow>} />
   );

@@ -3,7 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { collageOf } from '@/collage/workspace';
-import { COLUMN_WIDTH } from '@/constants/metrics';
+import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 import { themed } from '@/context/theme';
 import { useCompact } from '@/hooks/useCompact';
@@ -19,7 +19,11 @@ export const ToolRow = memo(function ToolRow({ onExport }: { onExport(): void })
   const session = useSession();
   const { bottom } = useSafeAreaInsets();
   // As wide as the longest label where there is room, so that the tools are evenly spaced.
-  const tool = { minWidth: useCompact() ? 62 : 68, paddingVertical: 7 };
+  const tool = {
+    minWidth: useCompact() ? 60 : 70,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 7,
+  };
   const empty = useEditor(({ workspace }) => !collageOf(workspace).cells.some(Boolean));
   return (
     <View style={[styles.row, useSeparator('Top'), { paddingBottom: bottom }]}>

@@ -4,7 +4,7 @@ import { enlargementOf, pictureIn, type Picture } from '@/collage/scene';
 import { collageOf } from '@/collage/workspace';
 import { Button } from '@/components/Button';
 import { Panel } from '@/components/overlays/Panel';
-import { Text } from '@/components/Text';
+import type { Tone } from '@/constants/palettes';
 import { useEditor, useSession } from '@/context/session';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCompact } from '@/hooks/useCompact';
@@ -21,10 +21,11 @@ import { PlacementTools } from './PlacementTools';
 /** A photo enlarged by more than this may look soft. */
 const SHARP_ENLARGEMENT = 2;
 
-function statusOf(
-  { swapping, uris }: EditorState,
-  picture?: Picture,
-): keyof typeof en.adjust.status {
+type Status = keyof typeof en.adjust.status;
+
+const URGENT_TONES: Partial<Record<Status, Tone>> = { soft: 'danger', swapping: 'accent' };
+
+function statusOf({ swapping, uris }: EditorState, picture?: Picture): Status {
   if (swapping) return 'swapping';
   if (!picture) return 'empty';
   if (!uris[picture.photo.id]) return 'missing';
@@ -35,39 +36,34 @@ function statusOf(
 /** The controls for the chosen cell, under a canvas that stays in view. */
 export function AdjustPanel(): ReactElement {
   const { closePanel } = useSession();
+  const compact = useCompact();
   const scene = useScene();
   const cell = useEditor(({ chosenCell }) => chosenCell ?? 0);
   const fit = useEditor(({ workspace }) => collageOf(workspace).fit);
   const picture = pictureIn(scene, cell);
   const status = useEditor((state) => statusOf(state, picture));
-  const urgent = status === 'soft' || status === 'swapping';
-  useAnnouncement(urgent ? t(`adjust.status.${status}`) : null);
+  const words = t(`adjust.status.${status}`);
+  useAnnouncement(status in URGENT_TONES ? words : null);
 
   return (
     <Panel
+      dense={compact}
       title={t('editor.tools.adjust')}
       subtitle={
-        <>
-          {status !== 'swapping' &&
-            `${t('adjust.cell', { cell: cell + 1, total: scene.cells.length })} · `}
-          <Text
-            variant="small"
-            weight={urgent ? 'medium' : 'regular'}
-            tone={status === 'soft' ? 'danger' : 'muted'}
-          >
-            {t(`adjust.status.${status}`)}
-          </Text>
-        </>
+        status === 'swapping'
+          ? words
+          : `${t('adjust.cell', { cell: cell + 1, total: scene.cells.length })} · ${words}`
       }
+      subtitleTone={URGENT_TONES[status]}
       aside={<CellStepper cell={cell} />}
-      footer={<Button small={useCompact()} label={t('common.done')} onPress={closePanel} />}
+      footer={<Button small={compact} label={t('common.done')} onPress={closePanel} />}
     >
       {fit === 'crop' ? (
         <FramingControls
           picture={picture?.fit === 'crop' && status !== 'missing' ? picture : undefined}
         />
       ) : (
-        <CropOnlyNotice fit={fit} />
+        <CropOnlyNotice />
       )}
       <PlacementTools cell={cell} />
     </Panel>

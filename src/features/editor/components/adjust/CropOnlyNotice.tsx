@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { changeFit } from '@/collage/edits';
-import type { Fit } from '@/collage/model';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useSession } from '@/context/session';
 import { t } from '@/i18n';
 
-export function CropOnlyNotice({ fit }: { fit: Fit }): ReactElement {
+export function CropOnlyNotice(): ReactElement {
   const { edit } = useSession();
   return (
-    <Banner text={t('adjust.cropOnly', { fit: t(`fit.${fit}.title`) })}>
+    <Banner text={t('adjust.cropOnly')}>
       <Button
         small
         kind="plain"

@@ -61,6 +61,7 @@ export const GridSection = memo(function GridSection(): ReactElement {
         {GRID_PRESETS.map((preset, index) => (
           <GridChip
             key={index}
+            scrolling
             grid={preset}
             chosen={!custom && sameGrid(preset, grid)}
             onChoose={choosePreset}
