@@ -138,7 +138,7 @@ test('in whatever order the services finish, a draft changes only by a Save that
   );
   await assert(asyncProperty(scheduler(), array(step, { minLength: 40, maxLength: 60 }), holds), {
     seed: 9,
-    numRuns: 60,
+    numRuns: 150,
     endOnFailure: true,
   });
   expect(Math.min(tally.landed, tally.takenBack)).toBeGreaterThan(20);
