@@ -48,7 +48,12 @@ body {
 }
 
 [role='slider']:focus-visible {
-  outline-offset: 2px;
+  outline: none;
+}
+
+[role='slider']:focus-visible > :first-child {
+  outline: auto;
+  outline-offset: -2px;
 }
 
 [tabindex='-1']:focus {

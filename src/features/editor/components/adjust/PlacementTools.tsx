@@ -7,10 +7,12 @@ import { EvenRow } from '@/components/EvenRow';
 import { SPACE } from '@/constants/metrics';
 import { useRuntime } from '@/context/runtime';
 import { useEditor, useSession } from '@/context/session';
-import { useCompact } from '@/hooks/useCompact';
 import { t } from '@/i18n';
 
 import { ToolButton } from '../ToolButton';
+
+/** Each of the five takes a little under a fifth, which leaves "Show whole" the rest. */
+const ACROSS = 5.4;
 
 export function PlacementTools({ cell }: { cell: number }): ReactElement {
   const session = useSession();
@@ -23,7 +25,7 @@ export function PlacementTools({ cell }: { cell: number }): ReactElement {
     void (session.edit(what) && system.announce(said));
 
   return (
-    <EvenRow across={useCompact() ? 6 : 5} gap={0} style={styles.row}>
+    <EvenRow across={ACROSS} gap={0} style={styles.row}>
       <ToolButton
         repeatable
         icon="rotate-90-degrees-cw"
