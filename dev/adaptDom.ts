@@ -8,7 +8,8 @@ function markPressed(button: Element): void {
 function adapt({ target, attributeName, addedNodes }: MutationRecord): void {
   const element = target as HTMLElement;
   // What an overlay hides from screen readers, a browser would still let the Tab key reach.
-  if (attributeName === 'aria-hidden') element.inert = element.ariaHidden === 'true';
+  if (attributeName === 'aria-hidden')
+    setTimeout(() => (element.inert = element.ariaHidden === 'true'));
   if (attributeName === 'aria-selected') markPressed(element);
   if (addedNodes.length === 0) return;
   element.querySelectorAll('button[aria-selected]').forEach(markPressed);

@@ -11,9 +11,9 @@ export const createSystem = (onBack: System['onBack']): System => ({
   onBack,
   share: async (uri) => explain(`On a phone, this shares ${(await fileAt(uri)).name}`),
   openSettings: async () => explain('On a phone, this opens the system settings'),
-  // A moment later, by when the view is no longer inert.
+  // A moment later, as on a phone, by when the view is no longer inert.
   focus: (view) =>
-    void setTimeout(() => (view as unknown as HTMLElement).focus({ preventScroll: true })),
+    void setTimeout(() => (view as unknown as HTMLElement).focus({ preventScroll: true }), 20),
   announce: (text) => document.getElementById('announcer')?.replaceChildren(text),
 
   applyTheme(scheme, background) {

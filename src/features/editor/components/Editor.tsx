@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -22,10 +22,6 @@ export const Editor = memo(function Editor({ onBack, onExport }: Props): ReactEl
   const gestures = useNewGestureState();
   const { scroller } = gestures;
   const panel = useEditor((state) => state.panel);
-
-  useEffect(() => {
-    if (panel) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [panel, scroller]);
 
   return (
     <GestureContext value={gestures}>
@@ -57,5 +53,5 @@ const styles = StyleSheet.create({
   abovePanel: { minHeight: '37%' },
   content: { flexGrow: 1 },
   // Still mounted, so that the strip keeps its place and the panel closes quickly.
-  hidden: { position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0, pointerEvents: 'none' },
+  hidden: { height: 0, overflow: 'hidden' },
 });

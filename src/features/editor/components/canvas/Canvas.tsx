@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -35,7 +35,8 @@ export const Canvas = memo(function Canvas({ room }: { room: Size }): ReactEleme
   const session = useSession();
   const { canvas, areas, draggedPhoto } = useGestureState();
   const sourceOf = previewsFrom(useEditor(({ uris }) => uris));
-  const panel = useEditor((state) => state.panel);
+  // The panel paints first. The canvas follows a frame later, when it learns its new size anyway.
+  const panel = useDeferredValue(useEditor((state) => state.panel));
   const chosenCell = useEditor((state) => state.chosenCell);
   const draggingThumbnail = useStore(draggedPhoto, ({ photoId }) => photoId !== null);
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -10,7 +10,13 @@ import { Cell, type CellContent } from './Cell';
 import { cellNames } from '../../cellNames';
 
 /** What the editor lays over the collage's cells. No export sees it. */
-export function Cells({ scene, enabled }: { scene: Scene; enabled: boolean }): ReactElement {
+export const Cells = memo(function Cells({
+  scene,
+  enabled,
+}: {
+  scene: Scene;
+  enabled: boolean;
+}): ReactElement {
   const state = useEditor(
     useShallow(({ workspace, preview, uris }) => ({ workspace, preview, uris })),
   );
@@ -39,7 +45,7 @@ export function Cells({ scene, enabled }: { scene: Scene; enabled: boolean }): R
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disabled: { pointerEvents: 'none' },
