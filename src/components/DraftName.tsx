@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { splitSuffix } from '@/collage/names';
+import { nameLength, splitSuffix } from '@/collage/names';
 import type { TYPE } from '@/constants/type';
 
 import { Text } from './Text';
+
+/** Where it may wrap, a name of up to this length is shown whole. */
+const SHORT_NAME = 20;
 
 interface Props {
   name: string;
@@ -14,6 +17,13 @@ interface Props {
 
 /** A name that is cut short when it must be, but never loses the " (2)" that tells copies apart. */
 export function DraftName({ name, variant, numberOfLines }: Props): ReactElement {
+  if (numberOfLines > 1 && nameLength(name) <= SHORT_NAME) {
+    return (
+      <Text variant={variant} weight="semibold">
+        {name}
+      </Text>
+    );
+  }
   const { stem, suffix } = splitSuffix(name);
   return (
     <View style={styles.name}>

@@ -127,6 +127,7 @@ export const editor = {
       soft: 'may look soft',
       empty: 'empty',
       missing: 'photo missing',
+      importing: 'being added',
       swapping: 'Tap the cell to swap with',
     },
     previous: 'Previous cell',

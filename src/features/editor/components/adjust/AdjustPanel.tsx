@@ -25,9 +25,13 @@ type Status = keyof typeof en.adjust.status;
 
 const URGENT_TONES: Partial<Record<Status, Tone>> = { soft: 'danger', swapping: 'accent' };
 
-function statusOf({ swapping, uris }: EditorState, picture?: Picture): Status {
+function statusOf(
+  { swapping, uris, workspace }: EditorState,
+  cell: number,
+  picture?: Picture,
+): Status {
   if (swapping) return 'swapping';
-  if (!picture) return 'empty';
+  if (!picture) return collageOf(workspace).cells[cell] ? 'importing' : 'empty';
   if (!uris[picture.photo.id]) return 'missing';
   if (enlargementOf(picture) > SHARP_ENLARGEMENT) return 'soft';
   return picture.fit === 'crop' ? 'movable' : 'whole';
@@ -41,7 +45,7 @@ export function AdjustPanel(): ReactElement {
   const cell = useEditor(({ chosenCell }) => chosenCell ?? 0);
   const fit = useEditor(({ workspace }) => collageOf(workspace).fit);
   const picture = pictureIn(scene, cell);
-  const status = useEditor((state) => statusOf(state, picture));
+  const status = useEditor((state) => statusOf(state, cell, picture));
   const words = t(`adjust.status.${status}`);
   useAnnouncement(status in URGENT_TONES ? words : null);
 

@@ -93,7 +93,7 @@ export const Thumbnail = memo(function Thumbnail({
                 style={StyleSheet.absoluteFill}
               />
             )}
-            {times > 0 && (
+            {ready && times > 0 && (
               <View style={[styles.badge, styles.count]}>
                 {times === 1 ? (
                   <Icon name="grid" size={11} color={OVER_PHOTO.light} />
