@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { test } from '../support/browser';
 
-const [WIDTH, HEIGHT, GAP] = [780, 1600, 48];
+const [WIDTH, HEIGHT, GAP] = [780, 1688, 48];
 
 test.use({ viewport: { width: WIDTH / 2, height: HEIGHT / 2 }, deviceScaleFactor: 2 });
 
@@ -21,8 +21,7 @@ test("the README's picture", async ({ app, page }) => {
   for (const [template, name, count, from] of [
     [/^Postcard/, 'Greetings', 6, 10],
     [/^Story strip/, 'After dark', 3, 6],
-    [/^Feed post/, 'Weekend', 4, 8],
-    [/^Top nine/, 'Summer trip', 10, 0],
+    [/^Spotlight/, 'Weekend', 4, 8],
   ]) {
     await app.tap(template);
     await app.addSamples(count, from);
@@ -33,14 +32,22 @@ test("the README's picture", async ({ app, page }) => {
   await page.reload();
   await app.draft('Greetings').locator('img').first().waitFor();
   await shoot();
-  await app.tap(/^Summer trip/, /^Photo 2 of/);
+  await app.addSamples(7, 0, 'Start from photos');
+  await app.saveAs('Coast trip');
+  await app.toast.waitFor({ state: 'detached' });
+  await app.tap('Layout');
   await shoot();
-  await app.tap(/^Cell 2/, 'Adjust', 'Move up');
+  await app.tap('Apply', 'Style');
+  for (const [name, steps] of Object.entries({ 'Cell spacing': 36, Margin: 7, Corners: 6 }))
+    for (let step = 0; step < steps; step += 1) await app.slider(name).press('ArrowRight');
+  await app.choose('Sand');
   await shoot();
-  await app.tap('Done', 'Back', 'Save draft', 'Settings');
+  await app.tap('Apply', 'Style');
+  await app.choose('Slate');
+  await app.tap('Apply', 'Back', 'Save draft', 'Settings');
   await app.choose('Dark');
-  await app.tap('Back', /^Weekend/);
-  await app.export(undefined, shoot);
+  await app.tap('Back', /^Coast trip/, 'Adjust', 'Next cell');
+  await shoot();
 
   const sheet = {
     width: shots.length * (WIDTH + GAP) + GAP,

@@ -71,8 +71,8 @@ export class Driver {
     await this.imported();
   }
 
-  async addSamples(count, from = 0) {
-    await this.tap('Add photos');
+  async addSamples(count, from = 0, button = 'Add photos') {
+    await this.tap(button);
     for (let i = 0; i < count; i += 1)
       await this.page
         .getByRole('checkbox')
