@@ -5,7 +5,7 @@ import { shortEdgeOf } from './rect';
 export const MAX_LAYOUT_DEPTH = 6;
 export const MAX_WEIGHT = 100_000;
 /** The least share of the layout's width, and of its height, that a cell may have. */
-export const MIN_CELL_SHARE = 0.04;
+const MIN_CELL_SHARE = 0.04;
 
 export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
 

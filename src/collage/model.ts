@@ -1,15 +1,6 @@
 /** The aspects that the quiz and Settings offer. */
 export const BASIC_ASPECTS = ['1:1', '4:5', '3:4', '9:16', '16:9'] as const;
-export const PAPERS = [
-  '4x6',
-  '6x4',
-  '5x7',
-  '7x5',
-  'a4',
-  'a4-wide',
-  'letter',
-  'letter-wide',
-] as const;
+const PAPERS = ['4x6', '6x4', '5x7', '7x5', 'a4', 'a4-wide', 'letter', 'letter-wide'] as const;
 export const ASPECTS = [...BASIC_ASPECTS, '4:3', ...PAPERS] as const;
 export const FITS = ['crop', 'fit', 'fill'] as const;
 export const BACKGROUNDS = [

@@ -1,54 +1,62 @@
 import NativeSlider from '@react-native-community/slider';
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { clamp } from '@/collage/rect';
 import { SPACE, TOUCH } from '@/constants/metrics';
 import { usePalette } from '@/context/theme';
+import { useSize } from '@/hooks/useSize';
 
 import { Adjustable, type AdjustableProps } from './Adjustable';
 import { Text } from './Text';
 
 /** By this distance a touch has shown whether it slides the thumb or scrolls the page. */
-const SLOP = 8;
+const SLOP = 6;
+const THUMB_RADIUS = 12;
 
-interface Props extends AdjustableProps {
+interface Props extends Omit<AdjustableProps, 'valueText'> {
   /** Shown before the track. */
   title?: string;
+  format(value: number): string;
   /** While the thumb is held. `onChange` follows when it is let go. */
-  onSlide(value: number): void;
+  onSlide?(value: number): void;
 }
 
-interface Touch {
-  x: number;
-  y: number;
-  startValue: number;
-  intent?: 'slide' | 'scroll';
-}
-
-/** A slider with its value beside it. A touch that scrolls the page leaves the value as it was. */
-export function Slider({ title, onSlide, ...range }: Props): ReactElement {
-  const { value, valueText, min, max, disabled, onChange } = range;
+/**
+ * A slider with its value beside it. The platform's slider only draws: Android's takes touches on
+ * less than half of the row's height.
+ */
+export function Slider({ title, format, onSlide, ...range }: Props): ReactElement {
+  const { min, max, disabled, onChange } = range;
   const colors = usePalette();
-  const touch = useRef<Touch>(null);
-  const held = useRef(false);
-  // The thumb keeps a position of its own, and only mounting it again puts it back.
-  const [resets, setResets] = useState(0);
+  const [track, onLayout] = useSize();
+  const [sliding, setSliding] = useState<number | null>(null);
+  const value = sliding ?? range.value;
 
-  function onTouchMove({ nativeEvent: { touches } }: GestureResponderEvent): void {
-    const [start, finger] = [touch.current, touches[0]];
-    if (!start || start.intent || !finger) return;
-    const [across, down] = [Math.abs(finger.pageX - start.x), Math.abs(finger.pageY - start.y)];
-    if (Math.max(across, down) < SLOP) return;
-    start.intent = down > across ? 'scroll' : 'slide';
-    if (start.intent === 'scroll') onChange(start.startValue);
+  function valueAt({ x }: { x: number }): number {
+    const share = (x - THUMB_RADIUS) / ((track?.width ?? Infinity) - 2 * THUMB_RADIUS);
+    return Math.round(min + clamp(share, 0, 1) * (max - min));
   }
 
-  function onSlidingComplete(next: number): void {
-    if (touch.current?.intent === 'scroll') setResets(resets + 1);
-    else onChange(next);
-    touch.current = null;
-    held.current = false;
-  }
+  const slide = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(!disabled)
+    .activeOffsetX([-SLOP, SLOP])
+    .failOffsetY([-SLOP, SLOP])
+    .onUpdate((event) => {
+      setSliding(valueAt(event));
+      if (valueAt(event) !== value) onSlide?.(valueAt(event));
+    })
+    .onEnd((event) => {
+      setSliding(null);
+      onChange(valueAt(event));
+    });
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(!disabled)
+    .maxDistance(SLOP)
+    .onStart((event) => onChange(valueAt(event)));
 
   return (
     <View aria-disabled={disabled} style={[styles.row, disabled && styles.disabled]}>
@@ -57,37 +65,24 @@ export function Slider({ title, onSlide, ...range }: Props): ReactElement {
           {title}
         </Text>
       )}
-      <Adjustable
-        {...range}
-        onTouchStart={({ nativeEvent: { touches } }) => {
-          const [finger] = touches;
-          touch.current = finger ? { x: finger.pageX, y: finger.pageY, startValue: value } : null;
-        }}
-        onTouchMove={onTouchMove}
-        style={styles.control}
-      >
-        <View aria-hidden style={styles.track}>
-          <NativeSlider
-            key={resets}
-            tapToSeek
-            step={1}
-            value={value}
-            minimumValue={min}
-            maximumValue={max}
-            disabled={disabled}
-            minimumTrackTintColor={colors.accent}
-            maximumTrackTintColor={`${colors.outline}55`}
-            thumbTintColor={colors.accent}
-            style={styles.slider}
-            onSlidingStart={() => void (held.current = true)}
-            onValueChange={(next) =>
-              held.current && touch.current?.intent !== 'scroll' && onSlide(next)
-            }
-            onSlidingComplete={onSlidingComplete}
-          />
-        </View>
+      <Adjustable {...range} value={value} valueText={format(value)} style={styles.control}>
+        <GestureDetector gesture={Gesture.Race(slide, tap)} touchAction="pan-y">
+          <View collapsable={false} onLayout={onLayout} style={styles.track}>
+            <View aria-hidden style={styles.drawing}>
+              <NativeSlider
+                step={1}
+                value={value}
+                minimumValue={min}
+                maximumValue={max}
+                minimumTrackTintColor={colors.accent}
+                maximumTrackTintColor={`${colors.outline}55`}
+                thumbTintColor={colors.accent}
+              />
+            </View>
+          </View>
+        </GestureDetector>
         <Text variant="small" weight="medium" tone="accent" style={styles.value}>
-          {valueText}
+          {format(value)}
         </Text>
       </Adjustable>
     </View>
@@ -112,6 +107,6 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
   },
   track: { flex: 1 },
-  slider: { height: TOUCH, flexBasis: TOUCH },
+  drawing: { height: TOUCH, justifyContent: 'center', pointerEvents: 'none' },
   value: { minWidth: 48, flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

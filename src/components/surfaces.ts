@@ -11,6 +11,9 @@ export const cardSurface = (colors: Palette): ViewStyle => ({
   boxShadow: SHADOW.card,
 });
 
+/** Invisible, yet enough to stop Android passing gestures through, as it does with `transparent`. */
+export const TOUCH_BARRIER: ViewStyle = { backgroundColor: '#80808001' };
+
 /** Sets a canvas off from the stage without taking any of its pixels. */
 export const canvasEdge = (colors: Palette): ViewStyle => ({
   boxShadow: colors.scheme === 'dark' ? `0 0 0 1px ${colors.hairline}` : SHADOW.canvas,

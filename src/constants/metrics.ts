@@ -9,6 +9,8 @@ export const SHADOW = {
 
 /** The least width and height of anything that can be tapped. */
 export const TOUCH = 44;
+/** Around a thumbnail or a suggested layout, for the ring that marks the chosen one. */
+export const RING_ROOM = 4;
 /** Forms and sheets stop growing here on a tablet. */
 export const COLUMN_WIDTH = 560;
 export const FADE_MS = 200;

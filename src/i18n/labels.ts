@@ -4,6 +4,8 @@ import type { Aspect, Preset } from '@/collage/model';
 
 import { t } from '.';
 
+export const pixelsLabel = (value: number): string => t('common.pixels', { value });
+
 export const aspectLabel = (aspect: Aspect): string =>
   isPaper(aspect) ? t(`paper.${aspect}`) : aspect;
 

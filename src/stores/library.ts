@@ -87,7 +87,11 @@ export function createLibraryStore({
           // With no name of its own, the one it had is checked against the other drafts'.
           return storage.save({ ...project, name: null }, project.name ?? t('draft.unnamed'));
         }),
-      discardRecovery: (id) => change(() => storage.dropRecovery(id).finally(storage.hold(id))),
+      discardRecovery: (id) =>
+        change(() => {
+          const releaseAndTidy = storage.hold(id);
+          return storage.dropRecovery(id).finally(releaseAndTidy);
+        }),
     };
   });
 }

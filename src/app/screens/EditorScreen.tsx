@@ -10,7 +10,8 @@ import { confirmLeave } from '@/features/editor/flows/saving';
 import { ExportCanvas } from '@/features/export/components/ExportCanvas';
 import { ExportSheet } from '@/features/export/components/ExportSheet';
 import { useExport } from '@/features/export/hooks/useExport';
-import { isDirty } from '@/stores/editor/state';
+import { hasWorkAtStake } from '@/stores/editor/state';
+import { isPreviewPanel } from '@/stores/editor/viewState';
 
 import type { ScreenProps } from '../routes';
 
@@ -21,10 +22,11 @@ interface GuardProps extends Pick<ScreenProps<'Editor'>, 'navigation'> {
 /** Stands in every way out: the arrow, Android's Back and the iOS swipe. */
 function LeaveGuard({ navigation, exporting }: GuardProps): null {
   const session = useSession();
-  const unsaved = useEditor((state) => state.saving || isDirty(state));
+  const unsaved = useEditor(hasWorkAtStake);
+  const locked = useEditor(isPreviewPanel) || exporting;
   const asking = useRef(false);
-  usePreventRemove(unsaved || exporting, async ({ data }) => {
-    if (exporting || asking.current) return;
+  usePreventRemove(unsaved || locked, async ({ data }) => {
+    if (locked || asking.current) return;
     asking.current = true;
     const leaving = await confirmLeave(session);
     asking.current = false;

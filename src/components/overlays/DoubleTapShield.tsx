@@ -7,6 +7,7 @@ import { useWindowOrigin } from '@/hooks/useWindowOrigin';
 import { doubleTapStore } from '@/stores/doubleTap';
 
 import { absoluteRect } from '../collage/absoluteRect';
+import { TOUCH_BARRIER } from '../surfaces';
 
 const DOUBLE_TAP_MS = 400;
 /** The shield outlasts a touch that it has caught by this much, so that its release is caught too. */
@@ -41,7 +42,10 @@ export function DoubleTapShield(): ReactElement {
           onResponderGrant={() => setTouched(true)}
           onResponderRelease={() => setTouched(false)}
           onResponderTerminate={() => setTouched(false)}
-          style={absoluteRect({ ...area, x: area.x - origin.x, y: area.y - origin.y })}
+          style={[
+            absoluteRect({ ...area, x: area.x - origin.x, y: area.y - origin.y }),
+            TOUCH_BARRIER,
+          ]}
         />
       )}
     </View>

@@ -10,6 +10,7 @@ import { progressStore } from '@/stores/progress';
 
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
+import { TOUCH_BARRIER } from '../surfaces';
 import { Text } from '../Text';
 import { Dialog } from './Dialog';
 import { Overlay } from './Overlay';
@@ -23,7 +24,7 @@ export function ProgressDialog(): ReactElement {
   useBack(running, () => onCancel?.());
   return (
     <>
-      {running && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {running && <View style={[StyleSheet.absoluteFill, TOUCH_BARRIER]} />}
       <Overlay visible={slow} onDismiss={onCancel}>
         <Dialog
           persistent

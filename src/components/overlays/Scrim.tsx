@@ -58,7 +58,6 @@ export function Scrim({ children, style, persistent }: Props): ReactElement | nu
 }
 
 const useStyles = themed((colors) => ({
-  // Android passes gestures through a view that has no background.
   scrim: { backgroundColor: colors.scrim },
   closing: { pointerEvents: 'none' },
 }));

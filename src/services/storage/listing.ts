@@ -18,14 +18,17 @@ function recoveryOf(pair: Pair): Recovery[] {
   return !draft || draft.problem === 'damaged' ? [{ project: recovery, saved: null }] : [];
 }
 
-export const storedProjectOf = (pair: Pair): StoredProject => ({
-  draft: draftOf(pair),
-  recovery: recoveryOf(pair)[0] ?? null,
-  recoveryProblem:
-    pair.draft && pair.recovery && !isProject(pair.recovery) && pair.recovery.problem !== 'damaged'
-      ? pair.recovery.problem
-      : null,
-});
+const temporaryProblem = (record: ParsedRecord): StoredProject['recoveryProblem'] =>
+  isProject(record) || record.problem === 'damaged' ? null : record.problem;
+
+export function storedProjectOf(pair: Pair): StoredProject {
+  const { draft, recovery } = pair;
+  return {
+    draft: draftOf(pair),
+    recovery: recoveryOf(pair)[0] ?? null,
+    recoveryProblem: draft && recovery && (temporaryProblem(recovery) ?? temporaryProblem(draft)),
+  };
+}
 
 export const listingOf = (pairs: Pair[]): DraftListing => ({
   drafts: pairs.flatMap((pair) => draftOf(pair) ?? []).sort(newestFirst),

@@ -24,7 +24,7 @@ export interface StoredProject {
 
 export type ReportProgress = (done: number, total: number) => void;
 
-/** Everything the app keeps. A call that fails rejects with a `Failure` and leaves the earlier state. */
+/** Everything the app keeps. A call that fails rejects with a `Failure` and leaves each draft as it was. */
 export interface Storage {
   loadSettings(): Promise<Settings>;
   saveSettings(changes: Partial<Settings>): Promise<void>;

@@ -4,6 +4,7 @@ import { diagnose } from '@/services/disk';
 import type { PickedPhoto, Services } from '@/services/types';
 
 import type { Editing } from './editing';
+import type { Importing, Skipped } from './importing';
 import type { EditorStore } from './state';
 
 /** Asks for access, then opens the system picker. Resolves with null if access is denied. */
@@ -25,21 +26,21 @@ export async function pickPhotos(
 }
 
 export interface Picking {
-  /** Opens the picker, if it may, and resolves with what was picked. */
-  pick(): Promise<PickedPhoto[]>;
+  /** Opens the picker, if it may, imports what was picked, and resolves with what was skipped. */
+  pickAndImport(): Promise<Skipped[]>;
   recheckAccess(): Promise<void>;
 }
 
-interface PickingDeps extends Pick<Editing, 'notify'> {
+interface PickingDeps extends Pick<Editing, 'notify'>, Importing {
   beforePicker(): Promise<void>;
 }
 
 export const createPicking = (
   { getState, setState }: EditorStore,
   services: Services,
-  { notify, beforePicker }: PickingDeps,
+  { notify, beforePicker, importPhotos }: PickingDeps,
 ): Picking => ({
-  async pick() {
+  async pickAndImport() {
     if (getState().picking) return [];
     const room = importLimit(getState().workspace);
     // To the system picker, a limit of 0 would mean no limit.
@@ -51,7 +52,8 @@ export const createPicking = (
     try {
       const picked = await pickPhotos(services, room, beforePicker);
       setState({ accessDenied: !picked });
-      return picked ?? [];
+      // Not awaited: `picking` ends as soon as the placeholders have taken over from it.
+      return importPhotos(picked ?? []);
     } finally {
       setState({ picking: false });
     }

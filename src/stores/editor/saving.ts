@@ -1,9 +1,8 @@
 import type { Project } from '@/collage/model';
-import { isImporting } from '@/collage/workspace';
 import type { Storage } from '@/services/storage';
 
 import { until } from '../until';
-import { currentProject, infoOf, type EditorStore } from './state';
+import { currentProject, infoOf, isAddingPhotos, type EditorStore } from './state';
 
 export interface Saving {
   /**
@@ -22,11 +21,7 @@ export function createSaving(store: EditorStore, storage: Storage): Saving {
   async function run(name: string, signal: AbortSignal): Promise<Project | null> {
     setState({ saving: true, wantedName: name, notice: null });
     try {
-      await until(
-        store,
-        (state) => !isImporting(state.workspace) && !state.autoPlacePending,
-        signal,
-      );
+      await until(store, (state) => !isAddingPhotos(state), signal);
       const saved = signal.aborted
         ? null
         : await storage.save(currentProject(getState()), name, signal);

@@ -52,7 +52,12 @@ export function createSession(deps: SessionDeps, init: SessionInit): Session {
   const editing = createEditing(store, system);
   const { notify } = editing;
   const saving = createSaving(store, storage);
-  const picking = createPicking(store, deps, { notify, beforePicker: recovery.write });
+  const importing = createImporting(store, { ...deps, notify, tiles, longEdge, closed });
+  const picking = createPicking(store, deps, {
+    ...importing,
+    notify,
+    beforePicker: recovery.write,
+  });
   const exporting = createExportStore(exporter, tiles);
   const restored = new Set<string>();
 
@@ -76,7 +81,7 @@ export function createSession(deps: SessionDeps, init: SessionInit): Session {
     ...picking,
     ...createPlacing(store, system, editing, closed),
     ...createPanels(store, editing),
-    ...createImporting(store, { ...deps, notify, tiles, longEdge, closed }),
+    ...importing,
     projectId,
     store,
     exporting,

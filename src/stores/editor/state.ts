@@ -84,6 +84,14 @@ export function usableContent({
 export const isDirty = ({ saved, workspace }: EditorState): boolean =>
   !saved || isImporting(workspace) || !sameContent(contentOf(workspace), saved);
 
+/** iOS closes its picker before it has handed the photos over, so the editor is in use meanwhile. */
+export const isAddingPhotos = ({ picking, workspace, autoPlacePending }: EditorState): boolean =>
+  picking || isImporting(workspace) || autoPlacePending;
+
+/** Whether leaving now would lose something. */
+export const hasWorkAtStake = (state: EditorState): boolean =>
+  state.saving || isAddingPhotos(state) || isDirty(state);
+
 /** Whether cells are still to be filled by photos that are importing. */
 export const isFillingCells = ({ workspace, autoPlacePending }: EditorState): boolean =>
   autoPlacePending ||

@@ -162,6 +162,54 @@ test("Home's Retry says so when the drafts still cannot be read", async () => {
   expect(screen.getByText('Your drafts still cannot be read')).toBeOnTheScreen();
 });
 
+test('leaving asks first while the picker has yet to hand its photos over', async () => {
+  await press('Save', 'Save');
+  holdBack(world.picker, 'pick');
+  await press('Add photos', 'Back');
+  expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
+});
+
+test('a draft that cannot be read for a moment says so, and keeps its unsaved changes', async () => {
+  await press('Back', 'Save draft', 'Save');
+  const [key, text] = [...world.disk.values].find(([each]) => each.startsWith('dozen/draft/'));
+  const unsaved = key.replace('draft', 'recovery');
+  world.disk.values.set(unsaved, text.replace('"crop"', '"fill"'));
+  const { get } = world.keyValue;
+  let failures = 0;
+  world.keyValue.get = (asked) =>
+    asked === key && failures-- > 0 ? Promise.reject(new Error('Database error')) : get(asked);
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+
+  failures = 2;
+  await press(/^Collage \d/);
+  expect(screen.getByText(/^This draft could not be read/)).toBeOnTheScreen();
+  expect(world.disk.values.has(unsaved)).toBe(true);
+  failures = 2;
+  await press(/^Options/, 'Delete');
+  expect(screen.getByText(/Its unsaved changes go too/)).toBeOnTheScreen();
+});
+
+test('a slip that the system cancels places nothing, and a pinch that it cancels is kept', async () => {
+  await press(/^Photo 2 of/);
+  const drag = getByGestureTestId('cell-drag').handlers;
+  const pinch = getByGestureTestId('framing').handlers;
+  const fingers = (gap) => ({
+    numberOfTouches: 2,
+    allTouches: [100 - gap, 100 + gap].map((x) => ({ x, y: 80 })),
+  });
+  await act(async () => {
+    drag.onBegin({ x: 100, y: 80 });
+    drag.onStart();
+    drag.onFinalize({}, false);
+    pinch.onTouchesDown(fingers(10));
+    pinch.onTouchesMove(fingers(20), { activate() {} });
+    pinch.onTouchesCancelled();
+  });
+  await perform('Cell 1, row 1, column 1, photo 1', 'adjust');
+  await settle();
+  expect(screen.getByLabelText('Zoom')).toHaveAccessibilityValue({ text: '2×' });
+});
+
 test('a crash in rendering shows a calm screen, and Home offers the work back', async () => {
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
   mockDraw.mockImplementation(() => {

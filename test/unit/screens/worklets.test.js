@@ -38,7 +38,8 @@ test("in the phone's Babel output, every function that a gesture or an animated 
   const gestures = () =>
     screen
       .UNSAFE_getAllByType(GestureDetector)
-      .flatMap(({ props }) => props.gesture.toGestureArray());
+      .flatMap(({ props }) => props.gesture.toGestureArray())
+      .filter(({ config }) => !config.runOnJS);
 
   for (const taps of [['Skip', 'Start from photos', 'Layout'], ['Cancel', 'Adjust'], ['Done']]) {
     await press(...taps);

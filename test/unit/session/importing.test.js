@@ -51,9 +51,9 @@ test.each([
 
 test('the picker opens once for a double tap, for as many as there is room for, and not at all when full', async () => {
   for (const count of [12, 12, 6]) await session.importPhotos(world.picked(count));
-  await Promise.all([session.pick(), session.pick()]);
+  await Promise.all([session.pickAndImport(), session.pickAndImport()]);
   await session.importPhotos(world.picked(12));
-  await session.pick();
+  await session.pickAndImport();
   expect(world.picker.pick.mock.calls).toEqual([[6]]);
   expect(strip()).toHaveLength(36);
   expect(session.state().notice.text).toBe('Remove unused photos to add more.');
@@ -61,7 +61,7 @@ test('the picker opens once for a double tap, for as many as there is room for, 
 
 test('a denial is lifted once access has been given', async () => {
   world.picker.requestAccess.mockResolvedValue(false);
-  await session.pick();
+  await session.pickAndImport();
   expect(session.state().accessDenied).toBe(true);
   await session.recheckAccess();
   expect(session.state().accessDenied).toBe(false);

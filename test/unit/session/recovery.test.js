@@ -104,9 +104,9 @@ test.each([
     await other.close();
 
     world.system.now.mockReturnValue(new Date(2020, 0, 1));
-    const { pick, projectId } = world.edit();
+    const { pickAndImport, projectId } = world.edit();
     holdBack(world.picker, 'pick');
-    void pick();
+    void pickAndImport();
     await jest.advanceTimersByTimeAsync(0);
 
     const next = restart();

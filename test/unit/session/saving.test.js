@@ -47,6 +47,16 @@ test('a Save takes in an Auto-place that was waiting too', async () => {
   expect((await saving).collage.cells.filter(Boolean)).toHaveLength(4);
 });
 
+test('a Save waits for photos that the picker has yet to hand over', async () => {
+  world.picker.pick.mockResolvedValue(world.picked(3));
+  const handOver = holdBack(world.picker, 'pick');
+  void session.pickAndImport();
+  const saving = session.save('Trip');
+  await jest.advanceTimersByTimeAsync(1000);
+  handOver();
+  expect((await saving).photos).toHaveLength(5);
+});
+
 test('an edit backed up behind a Save that is being written is not stale', async () => {
   const finishWrite = holdBack(world.keyValue, 'set');
   session.clearCell(0);

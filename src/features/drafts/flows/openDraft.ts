@@ -2,6 +2,7 @@ import { isProject } from '@/collage/record';
 import { ask, confirm } from '@/components/overlays/ask';
 import { t } from '@/i18n';
 import type { StoredProject } from '@/services/storage';
+import { opened } from '@/services/storage/records';
 import type { LibraryState } from '@/stores/library';
 import { withProgress } from '@/stores/progress';
 
@@ -19,12 +20,10 @@ async function chooseVersion({
   recovery,
   recoveryProblem,
 }: StoredProject): Promise<Version | 'repair' | undefined> {
-  if (!isProject(draft))
-    return recovery
-      ? ask({ title: t('failure.damaged'), body: t('draft.repairBody') }, [REPAIR])
-      : 'saved';
+  if (recovery && !isProject(draft))
+    return ask({ title: t('failure.damaged'), body: t('draft.repairBody') }, [REPAIR]);
   const title = t('recovery.whichTitle');
-  const name = nameOf(draft);
+  const name = nameOf(opened(draft));
   if (recoveryProblem) {
     const body = t(`recovery.${recoveryProblem}`, { name });
     return (await confirm({ title, body }, t('recovery.openAsSaved'))) && 'saved';

@@ -37,9 +37,4 @@ export async function reportSkipped(session: Session, skipped: Skipped[]): Promi
 }
 
 export const addPhotos = (session: Session): Promise<void> =>
-  session
-    .pick()
-    .then(
-      async (picked) => reportSkipped(session, await session.importPhotos(picked)),
-      showFailure,
-    );
+  session.pickAndImport().then((skipped) => reportSkipped(session, skipped), showFailure);

@@ -5,7 +5,7 @@ import { ask } from '@/components/overlays/ask';
 import { askName } from '@/components/overlays/askName';
 import { t } from '@/i18n';
 import type { Session } from '@/stores/editor/session';
-import { isDirty, type EditorState } from '@/stores/editor/state';
+import { hasWorkAtStake, type EditorState } from '@/stores/editor/state';
 import { overlaysClosed } from '@/stores/overlays';
 import { withProgress } from '@/stores/progress';
 import { showFailure, showToast } from '@/stores/toast';
@@ -60,7 +60,7 @@ export async function confirmLeave(session: Session): Promise<boolean> {
   const heldBack =
     saving && (await withProgress({ title: t('saving.running') }, session.cancelSave));
   const heldName = heldBack ? wantedName : null;
-  if (!isDirty(session.store.getState()) && !heldBack) return true;
+  if (!hasWorkAtStake(session.store.getState()) && !heldBack) return true;
 
   const answer = await ask(
     { title: t('saving.leaveTitle'), body: whatIsUnsaved(session.store.getState()) },

@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, useRef, type RefObject } from 'react';
+import { createContext, use, useMemo, useRef } from 'react';
 import type { View } from 'react-native';
 import type { ScrollView } from 'react-native-gesture-handler';
 import {
@@ -11,6 +11,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Framing, Point, Rect } from '@/collage/model';
 
+import type { ScrollerRef } from './blockScrolling';
 import { createTapFilter, type TapFilter } from './tapFilter';
 
 export const NO_CELL = -1;
@@ -24,10 +25,10 @@ export interface LiveFraming {
 }
 
 /** What the editor's gestures share with the views that follow them on the UI thread. */
-export interface GestureState {
+interface GestureState {
   tapFilter: TapFilter;
-  /** Android's would take a vertical drag before any gesture has begun, unless the gesture blocks it. */
-  scroller: RefObject<ScrollView | null>;
+  /** The editor's own scroll view. */
+  scroller: ScrollerRef;
   canvas: AnimatedRef<View>;
   /** The cells' areas on the canvas, in points. */
   areas: SharedValue<Rect[]>;

@@ -14,6 +14,7 @@ import { collageOf } from '@/collage/workspace';
 import { useRuntime } from '@/context/runtime';
 import { useSession } from '@/context/session';
 
+import { blockScrolling } from './blockScrolling';
 import { NO_CELL, useGestureState } from './context';
 
 const HOLD_MS = 500;
@@ -29,7 +30,7 @@ export interface CellTouch {
   held: boolean;
   slipped: boolean;
   dragged: boolean;
-  /** A second finger has made it a pinch. */
+  /** A second finger has made it a pinch, or the system has taken it. */
   abandoned: boolean;
 }
 
@@ -79,7 +80,8 @@ export function useCellGestures(origin: Point, enabled: boolean): CellGestures {
     };
     const finish = ({ cell, held, slipped, dragged, abandoned }: CellTouch, to: number): void => {
       if (!held && !slipped) return;
-      lift(NO_CELL);
+      session.cancelPreview();
+      setDraggedCell(NO_CELL);
       if (abandoned) return;
       release();
       if (cell === NO_CELL) return;
@@ -112,7 +114,7 @@ export function useCellGestures(origin: Point, enabled: boolean): CellGestures {
     const pan = Gesture.Pan()
       .withTestId('cell-drag')
       .enabled(enabled)
-      .blocksExternalGesture(scroller)
+
       .minDistance(STILL_DISTANCE)
       .onTouchesDown(yieldToPinch)
       .onBegin(({ x, y }) => {
@@ -131,7 +133,8 @@ export function useCellGestures(origin: Point, enabled: boolean): CellGestures {
         if (!dragged) scheduleOnRN(lift, cell);
       })
       .onFinalize((_, completed) => {
-        scheduleOnRN(finish, touch.get(), completed ? dropCell.get() : NO_CELL);
+        if (touch.get().slipped && !completed) note({ abandoned: true });
+        scheduleOnRN(finish, touch.get(), dropCell.get());
         note({ held: false, slipped: false });
         dropCell.set(NO_CELL);
       });
@@ -147,7 +150,7 @@ export function useCellGestures(origin: Point, enabled: boolean): CellGestures {
         scheduleOnRN(hold, touch.get().cell);
       });
 
-    return Gesture.Simultaneous(pan, longPress);
+    return Gesture.Simultaneous(blockScrolling(pan, scroller), longPress);
   }, [session, system, tapFilter, scroller, areas, dropCell, origin, enabled, touch]);
 
   return { gesture, touch, draggedCell };

@@ -11,6 +11,7 @@ import type { Scene } from '@/collage/scene';
 import { useSession } from '@/context/session';
 import { t } from '@/i18n';
 
+import { blockScrolling } from './blockScrolling';
 import { NO_CELL, useGestureState, type LiveFraming } from './context';
 import { useCommitFraming } from './useCommitFraming';
 
@@ -72,7 +73,10 @@ export function useFramingGesture(
     const begin = (cell: number): void => {
       tapFilter.claim();
       setPinchedCell(cell);
-      if (pictures.some((picture) => picture.cell === cell && picture.fit !== 'crop'))
+      if (
+        adjustedCell === null &&
+        pictures.some((picture) => picture.cell === cell && picture.fit !== 'crop')
+      )
         notify(t('hint.shownWhole'));
     };
     const end = (live: LiveFraming | null): void => {
@@ -91,9 +95,17 @@ export function useFramingGesture(
       });
     };
 
-    return Gesture.Manual()
+    const finish = (): void => {
+      'worklet';
+      if (active.get()) scheduleOnRN(end, liveFraming.get());
+      active.set(false);
+      anchor.set(null);
+    };
+
+    const manual = Gesture.Manual()
+      .withTestId('framing')
       .enabled(enabled)
-      .blocksExternalGesture(scroller)
+
       .onTouchesDown((event) => {
         if (event.numberOfTouches === 1) scheduleOnRN(reset);
         anchorAt(fingersOf(event, origin));
@@ -126,11 +138,10 @@ export function useFramingGesture(
         if (active.get()) manager.end();
         else manager.fail();
       })
-      .onFinalize(() => {
-        if (active.get()) scheduleOnRN(end, liveFraming.get());
-        active.set(false);
-        anchor.set(null);
-      });
+      // When the system takes the touches, iOS reports this and nothing more.
+      .onTouchesCancelled(finish)
+      .onFinalize(finish);
+    return blockScrolling(manual, scroller);
   }, [
     pictures,
     origin,

@@ -1,8 +1,7 @@
-import { useMemo, type ComponentType, type RefObject } from 'react';
+import { useMemo } from 'react';
 import {
   Gesture,
   type ComposedGesture,
-  type FlatList,
   type PanGesture,
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
@@ -14,6 +13,7 @@ import { distance, hitTest } from '@/collage/rect';
 import { useRuntime } from '@/context/runtime';
 import { useSession } from '@/context/session';
 
+import { blockScrolling, type ScrollerRef } from './blockScrolling';
 import { NO_CELL, useGestureState, type DragOutcome } from './context';
 
 const HOLD_MS = 300;
@@ -41,7 +41,7 @@ interface Progress {
 export function useThumbnailDrag(
   id: string,
   enabled: boolean,
-  strip: RefObject<FlatList | null>,
+  strip: ScrollerRef,
 ): ComposedGesture {
   const session = useSession();
   const { system } = useRuntime();
@@ -98,7 +98,7 @@ export function useThumbnailDrag(
     const drag = (held: boolean): PanGesture =>
       Gesture.Pan()
         .enabled(enabled)
-        .blocksExternalGesture(scroller, strip as RefObject<ComponentType | null>)
+
         .onBegin(({ absoluteX: x, absoluteY: y }) => {
           progress.set({ start: { x, y }, restingAt: { x, y }, placing: false, moved: false });
           scheduleOnRN(reset);
@@ -120,12 +120,11 @@ export function useThumbnailDrag(
           dropCell.set(NO_CELL);
         });
 
-    return Gesture.Race(
-      drag(true).activateAfterLongPress(HOLD_MS),
-      drag(false)
-        .activeOffsetY(-START_DISTANCE)
-        .failOffsetY(START_DISTANCE)
-        .failOffsetX([-SIDEWAYS_DISTANCE, SIDEWAYS_DISTANCE]),
-    );
+    const afterHold = drag(true).activateAfterLongPress(HOLD_MS);
+    const upward = drag(false)
+      .activeOffsetY(-START_DISTANCE)
+      .failOffsetY(START_DISTANCE)
+      .failOffsetX([-SIDEWAYS_DISTANCE, SIDEWAYS_DISTANCE]);
+    return Gesture.Race(afterHold, blockScrolling(upward, scroller, strip));
   }, [id, enabled, strip, session, system, shared, progress]);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LONG_EDGES } from '@/collage/settings';
+import { LONG_EDGES, MAX_DEFAULT_SPACING } from '@/collage/settings';
 import { Segments } from '@/components/choices/Segments';
 import { Icon } from '@/components/Icon';
 import { Page } from '@/components/Page';
@@ -9,16 +9,17 @@ import { SETUP_PARTS } from '@/components/pickers/SetupPicker';
 import { ThemePicker } from '@/components/pickers/ThemePicker';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { Slider } from '@/components/Slider';
 import { APP_VERSION } from '@/constants/version';
 import { useRuntime, useSettings } from '@/context/runtime';
 import { t } from '@/i18n';
+import { pixelsLabel } from '@/i18n/labels';
 
 import { DefaultRow } from './DefaultRow';
-import { SpacingSlider } from './SpacingSlider';
 import { SwitchRow } from './SwitchRow';
 import { deleteAllDrafts } from '../flows/deleteAll';
 
-const SIZES = LONG_EDGES.map((value) => ({ value, title: t('common.pixels', { value }) }));
+const SIZES = LONG_EDGES.map((value) => ({ value, title: pixelsLabel(value) }));
 
 export function SettingsList({ onRetake }: { onRetake(): void }): ReactElement {
   const runtime = useRuntime();
@@ -45,7 +46,11 @@ export function SettingsList({ onRetake }: { onRetake(): void }): ReactElement {
             <DefaultRow key={part} part={part} />
           ))}
           <Row icon="columns" title={t('setup.spacing')}>
-            <SpacingSlider
+            <Slider
+              label={t('setup.spacing')}
+              format={pixelsLabel}
+              min={0}
+              max={MAX_DEFAULT_SPACING}
               value={settings.spacingPx}
               onChange={(spacingPx) => void change({ spacingPx })}
             />

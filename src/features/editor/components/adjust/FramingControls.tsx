@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CENTRED, MAX_ZOOM, nudged } from '@/collage/framing';
@@ -28,9 +28,9 @@ export function FramingControls({ picture }: { picture?: Picture }): ReactElemen
   const styles = useStyles();
   const { liveFraming } = useGestureState();
   const commit = useCommitFraming();
-  const [sliding, setSliding] = useState<number | null>(null);
+  // The panel may close with the thumb still held.
+  useEffect(() => () => liveFraming.set(null), [liveFraming]);
   const { cell = 0, framing = CENTRED } = picture ?? {};
-  const percent = sliding ?? Math.round(framing.zoom * 100);
   // A run of steps on one cell is one undo step.
   const step = (next: Framing): void => commit({ cell, framing: next }, `framing ${cell}`);
 
@@ -39,20 +39,16 @@ export function FramingControls({ picture }: { picture?: Picture }): ReactElemen
       <Slider
         title={t('adjust.zoom')}
         label={t('adjust.zoom')}
-        value={percent}
-        valueText={`${percent / 100}×`}
+        value={Math.round(framing.zoom * 100)}
+        format={(percent) => `${percent / 100}×`}
         min={100}
         max={MAX_ZOOM * 100}
         step={25}
         disabled={!picture}
-        onSlide={(next) => {
-          setSliding(next);
-          liveFraming.set({ cell, framing: { ...framing, zoom: next / 100 } });
-        }}
-        onChange={(next) => {
-          setSliding(null);
-          step({ ...framing, zoom: next / 100 });
-        }}
+        onSlide={(percent) =>
+          liveFraming.set({ cell, framing: { ...framing, zoom: percent / 100 } })
+        }
+        onChange={(percent) => step({ ...framing, zoom: percent / 100 })}
       />
       <View style={styles.row}>
         {ARROWS.map(({ side, dx, dy }) => (

@@ -8,6 +8,18 @@ import { themed } from '@/context/theme';
 
 import { useGestureState } from '../../gestures/context';
 
+const OUTER_WIDTH = 3;
+
+/** One line is dark and the other light, so the ring shows on any photo or background. */
+function Lines({ radius }: { radius: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.outer, { borderRadius: radius && radius + OUTER_WIDTH }]}>
+      <View style={[styles.inner, { borderRadius: radius }]} />
+    </View>
+  );
+}
+
 /** Marks the chosen cell. */
 export function CellRing({
   scene,
@@ -20,10 +32,9 @@ export function CellRing({
   const rect = scene.cells[cell];
   return (
     rect && (
-      <View
-        testID="cell-ring"
-        style={[absoluteRect(rect), styles.ring, { borderRadius: scene.radius }]}
-      />
+      <View testID="cell-ring" style={[absoluteRect(rect), styles.ring]}>
+        <Lines radius={scene.radius} />
+      </View>
     )
   );
 }
@@ -39,17 +50,14 @@ export function DropRing({ scene: { cells, radius } }: { scene: Scene }): ReactE
       : { opacity: 0 };
   });
   return (
-    <Animated.View testID="drop-ring" style={[styles.ring, { borderRadius: radius }, following]} />
+    <Animated.View testID="drop-ring" style={[styles.ring, following]}>
+      <Lines radius={radius} />
+    </Animated.View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  // One line is dark and the other light, so the ring shows on any photo or background.
-  ring: {
-    position: 'absolute',
-    borderWidth: 2,
-    borderColor: colors.canvas,
-    boxShadow: `0 0 0 3px ${colors.accent}`,
-    pointerEvents: 'none',
-  },
+  ring: { position: 'absolute', pointerEvents: 'none' },
+  outer: { flex: 1, margin: -OUTER_WIDTH, borderWidth: OUTER_WIDTH, borderColor: colors.accent },
+  inner: { flex: 1, borderWidth: 2, borderColor: colors.canvas },
 }));

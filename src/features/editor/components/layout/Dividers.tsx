@@ -15,10 +15,9 @@ import { OVER_PHOTO, PALETTES } from '@/constants/palettes';
 import { useSession } from '@/context/session';
 import { t } from '@/i18n';
 
-import { useGestureState } from '../../gestures/context';
-
 /** In points. */
 const SNAP_DISTANCE = 5;
+const HANDLE_CLEARANCE = 36;
 const KEY_STEP_PERCENT = 3;
 
 interface Props {
@@ -49,10 +48,9 @@ function createDragging(): {
 /** The handles that resize cells while Layout is open. A divider can be taken anywhere along its line. */
 export function Dividers({ scene, scale, origin }: Props): ReactElement {
   const { preview } = useSession();
-  const { scroller } = useGestureState();
   const { layout, frame, areas } = scene;
   const dividers = dividersOf(layout, frame);
-  const handles = placeHandles(dividers, areas, TOUCH / 2 / scale);
+  const handles = placeHandles(dividers, areas, HANDLE_CLEARANCE / scale);
 
   const move = (divider: Divider, position: number, reach: number): void =>
     preview(({ collage }) => ({
@@ -74,12 +72,12 @@ export function Dividers({ scene, scale, origin }: Props): ReactElement {
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-        .blocksExternalGesture(scroller)
+
         .minDistance(2)
         .maxPointers(1)
         .onBegin(({ x, y }) => scheduleOnRN(grab, { x, y }))
         .onUpdate(({ x, y }) => scheduleOnRN(drag, { x, y })),
-    [scroller, grab, drag],
+    [grab, drag],
   );
 
   return (

@@ -9,14 +9,12 @@ import { CollageView } from '@/components/collage/CollageView';
 import { scaleScene } from '@/components/collage/scaleScene';
 import { ScrollRow } from '@/components/ScrollRow';
 import { Section } from '@/components/Section';
-import { RADIUS, SPACE, TOUCH } from '@/constants/metrics';
+import { RADIUS, RING_ROOM, TOUCH } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 import { themed, usePalette } from '@/context/theme';
 import { useCompact } from '@/hooks/useCompact';
 import { t } from '@/i18n';
 import { shownCollage, usableContent } from '@/stores/editor/state';
-
-const RING_ROOM = SPACE.xs;
 
 const Miniature = memo(function Miniature({ scene }: { scene: Scene }): ReactElement {
   const uris = useEditor((state) => state.uris);

@@ -8,14 +8,13 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Press } from '@/components/Press';
 import { Text } from '@/components/Text';
-import { RADIUS, SPACE } from '@/constants/metrics';
+import { RADIUS, RING_ROOM, SPACE } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 import { themed, usePalette } from '@/context/theme';
 import { useCompact } from '@/hooks/useCompact';
 import { t } from '@/i18n';
 
 import { StripHeader } from './StripHeader';
-import { RING_ROOM } from './Thumbnail';
 import { ThumbnailList } from './ThumbnailList';
 import { addPhotos } from '../../flows/addPhotos';
 

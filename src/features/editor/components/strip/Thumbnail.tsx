@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement, type RefObject } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { GestureDetector, type FlatList } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { timesPlaced } from '@/collage/edits';
@@ -9,17 +9,16 @@ import { collageOf } from '@/collage/workspace';
 import { Icon } from '@/components/Icon';
 import { Press } from '@/components/Press';
 import { Text } from '@/components/Text';
-import { RADIUS, SPACE } from '@/constants/metrics';
+import { RADIUS, RING_ROOM, SPACE } from '@/constants/metrics';
 import { OVER_PHOTO } from '@/constants/palettes';
 import { useEditor, useSession } from '@/context/session';
 import { themed, usePalette } from '@/context/theme';
 import { t } from '@/i18n';
 
+import type { ScrollerRef } from '../../gestures/blockScrolling';
 import { useGestureState } from '../../gestures/context';
 import { useThumbnailDrag } from '../../gestures/useThumbnailDrag';
 
-/** Around each thumbnail, for the ring that marks the chosen one. */
-export const RING_ROOM = SPACE.xs;
 const ACTIONS = [
   { name: 'place', label: t('strip.place') },
   { name: 'remove', label: t('strip.remove') },
@@ -39,7 +38,7 @@ interface Props {
   position: number;
   total: number;
   side: number;
-  strip: RefObject<FlatList | null>;
+  strip: ScrollerRef;
 }
 
 export const Thumbnail = memo(function Thumbnail({

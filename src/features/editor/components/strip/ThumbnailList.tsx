@@ -1,13 +1,13 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { FlatList } from 'react-native-gesture-handler';
+import { FlatList, type ScrollView } from 'react-native-gesture-handler';
 
 import { clamp } from '@/collage/rect';
 import { stripOf, type Slot } from '@/collage/workspace';
-import { SPACE } from '@/constants/metrics';
+import { RING_ROOM, SPACE } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 
-import { RING_ROOM, Thumbnail } from './Thumbnail';
+import { Thumbnail } from './Thumbnail';
 
 /** A thumbnail that is brought into view shows this much of the next one too. */
 const PEEK = 0.5;
@@ -17,6 +17,15 @@ export function ThumbnailList({ slots, side }: { slots: Slot[]; side: number }):
   const pitch = side + 2 * RING_ROOM;
   const inView = Math.ceil(useWindowDimensions().width / pitch) - 1;
   const list = useRef<FlatList<Slot>>(null);
+  // Gestures relate to the list's scroll view, not to the list.
+  const scroller = useMemo(
+    () => ({
+      get current() {
+        return list.current?.getNativeScrollRef() as ScrollView | null;
+      },
+    }),
+    [],
+  );
   const viewport = useRef({ offset: 0, width: Infinity });
   const target = useEditor(({ scrollTarget }) => scrollTarget);
 
@@ -58,7 +67,7 @@ export function ThumbnailList({ slots, side }: { slots: Slot[]; side: number }):
           position={index + 1}
           total={slots.length}
           side={side}
-          strip={list}
+          strip={scroller}
         />
       )}
     />

@@ -8,6 +8,7 @@ import { Slider } from '@/components/Slider';
 import { useEditor, useSession } from '@/context/session';
 import { useScene } from '@/hooks/useScene';
 import { t } from '@/i18n';
+import { pixelsLabel } from '@/i18n/labels';
 import { shownCollage } from '@/stores/editor/state';
 
 import { PreviewPanel } from '../PreviewPanel';
@@ -24,7 +25,7 @@ function SpacingSlider(): ReactElement {
       title={t('style.spacing')}
       label={t('setup.spacing')}
       value={spacing}
-      valueText={t('common.pixels', { value: spacing })}
+      format={pixelsLabel}
       min={0}
       max={Math.min(MAX_SPACING, spacingLimit(areas))}
       onSlide={show}
@@ -43,7 +44,7 @@ function PercentSlider({ field }: { field: 'marginPercent' | 'cornerPercent' }):
       title={t(`style.${field}`)}
       label={t(`style.${field}`)}
       value={Math.round(percent * STEPS_PER_PERCENT)}
-      valueText={`${percent}%`}
+      format={(steps) => `${steps / STEPS_PER_PERCENT}%`}
       min={0}
       max={MAX_STYLE_PERCENT * STEPS_PER_PERCENT}
       onSlide={show}
