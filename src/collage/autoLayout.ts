@@ -1,6 +1,6 @@
 import { newPlacement } from './edits';
 import { layoutFor } from './fitting';
-import type { Aspect, Collage, Size } from './model';
+import type { Aspect, Collage, Layout, Size } from './model';
 
 type Change = (collage: Collage) => Collage;
 
@@ -12,22 +12,36 @@ export interface AutoLayout {
   update(photoId: string, size: Size | null): Change;
 }
 
-export function createAutoLayout(expected: Map<string, Size>, aspect: Aspect): AutoLayout {
+/** `blank` is the collage before the import, whose layout comes back if every photo is skipped. */
+export function createAutoLayout(expected: Map<string, Size>, blank: Collage): AutoLayout {
   const sizes = new Map(expected);
-  let layout = layoutFor([...sizes.values()], aspect);
+  const fitted = new Map<string, Layout>();
+
+  function fit(aspect: Aspect): Layout {
+    const shapes = [...sizes.values()];
+    const key = [aspect, ...shapes.map(({ width, height }) => width / height)].join();
+    const layout = fitted.get(key) ?? layoutFor(shapes, aspect);
+    fitted.set(key, layout);
+    return layout;
+  }
+
   return {
-    start: (collage) => ({ ...collage, layout, cells: [...sizes.keys()].map(newPlacement) }),
+    start: (collage) => ({
+      ...collage,
+      layout: fit(collage.aspect),
+      cells: [...sizes.keys()].map(newPlacement),
+    }),
 
     update(photoId, size) {
-      const [before, was] = [layout, sizes.get(photoId)];
       if (size) sizes.set(photoId, size);
       else sizes.delete(photoId);
-      if (sizes.size > 0 && (size?.width !== was?.width || size?.height !== was?.height))
-        layout = layoutFor([...sizes.values()], aspect);
       return (collage) => {
         const cells = collage.cells.filter((cell) => size || cell?.photoId !== photoId);
-        const fits = collage.layout === before && cells.length === sizes.size && cells.length > 0;
-        return fits ? { ...collage, layout, cells } : collage;
+        if (cells.length !== sizes.size || ![...fitted.values()].includes(collage.layout))
+          return collage;
+        return cells.length > 0
+          ? { ...collage, layout: fit(collage.aspect), cells }
+          : { ...collage, layout: blank.layout, cells: blank.cells };
       };
     },
   };

@@ -12,7 +12,7 @@ function extentOf({ axis, bounds }: Divider): [number, number] {
 
 /**
  * Where each divider's handle goes: at its middle, unless another handle or a crossing divider is
- * within `clearance` of that, and then beside the middle of a cell that it borders.
+ * within `clearance` of that, and then beside the middle of a cell that it borders, or further along.
  */
 export function placeHandles(dividers: Divider[], areas: Rect[], clearance: number): Point[] {
   const handles: Point[] = [];
@@ -36,7 +36,13 @@ export function placeHandles(dividers: Divider[], areas: Rect[], clearance: numb
         clearance,
         ...[...handles, ...crossings].map((other) => distance(other, pointOn(divider, along))),
       );
-    const best = besideCells.reduce((a, b) => (room(b) > room(a) ? b : a), middle);
+    const staggered = [-1, 1, -2, 2]
+      .map((steps) => middle + steps * clearance)
+      .filter((along) => along > start + clearance / 2 && along < end - clearance / 2);
+    const best = [...besideCells, ...staggered].reduce(
+      (a, b) => (room(b) > room(a) ? b : a),
+      middle,
+    );
     handles.push(pointOn(divider, best));
   }
   return handles;

@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 
 import { canvasSize } from './aspects';
-import { changeLayout, newPlacement, unplacedPhotos, type Edit } from './edits';
+import { changeLayout, newPlacement, timesPlaced, unplacedPhotos, type Edit } from './edits';
 import { equalGridOf } from './grid';
 import {
   MAX_CELLS,
@@ -44,15 +44,27 @@ export function suggestionsFor(content: Content, aspect: Aspect): Suggestion[] {
   return sizes.length > 0 ? suggestLayouts(sizes, canvasOf(aspect)) : [];
 }
 
+/** The suggestion that a collage's layout is, or was before its photos were swapped or turned. */
+function suggestionInUse(content: Content): Suggestion | undefined {
+  const { collage, photos } = content;
+  const inUse = ({ layout }: Suggestion): boolean => equal(layout, collage.layout);
+  const cells = photos
+    .filter(({ id }) => timesPlaced(collage, id) > 0)
+    .map(({ id }) => newPlacement(id));
+  return (
+    suggestionsFor(content, collage.aspect).find(inUse) ??
+    suggestionsFor({ photos, collage: { ...collage, cells } }, collage.aspect).find(inUse)
+  );
+}
+
 /** A suggested layout is fitted again to the new aspect. A grid, or one resized by hand, stays. */
 export const changeAspect =
   (aspect: Aspect): Edit =>
   (content) => {
     const { collage } = content;
-    const chosen =
-      !equalGridOf(collage.layout) &&
-      aspect !== collage.aspect &&
-      suggestionsFor(content, collage.aspect).find(({ layout }) => equal(layout, collage.layout));
+    const refits =
+      aspect !== collage.aspect && !equalGridOf(collage.layout) && collage.cells.every(Boolean);
+    const chosen = refits && suggestionInUse(content);
     if (!chosen) return { ...collage, aspect };
     const offered = suggestionsFor(content, aspect);
     const { layout } = offered.find(({ kind }) => kind === chosen.kind) ?? offered[0] ?? chosen;

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { ignore } from '@/services/failure';
 import { guardDoubleTap } from '@/stores/doubleTap';
 
 import { FocusReturnContext } from './overlays/Coverable';
@@ -30,6 +31,7 @@ export function Press({
   ...rest
 }: PressProps): ReactElement {
   const control = useRef<View>(null);
+  const longPressed = useRef(false);
   const remember = use(FocusReturnContext);
   const run = (action = onPress): void => {
     remember(control);
@@ -42,7 +44,18 @@ export function Press({
       {...rest}
       disabled={disabled}
       onPress={(event) => (repeatable ? run() : guardDoubleTap(event, run))}
-      onLongPress={onLongPress && (() => run(onLongPress))}
+      onLongPress={
+        onLongPress &&
+        (() => {
+          longPressed.current = true;
+          run(onLongPress);
+        })
+      }
+      onPressOut={(event) => {
+        // The finger lifts over whatever the long-press has opened.
+        if (longPressed.current) guardDoubleTap(event, ignore);
+        longPressed.current = false;
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

@@ -41,7 +41,7 @@ test('Start from photos gives cells at once, at the defaults, and a skipped phot
     await app.pick((await mixed(shades(4))).toSpliced(1, 0, bad), 'Start from photos');
     await app.expectCells([1, 2, 3, 4, 5]);
     await app.tap('Export');
-    await expect(app.dialog).toContainText('Waiting for photos');
+    await expect(app.dialog).toContainText('Waiting for 5 photos');
     await app.tap('Cancel');
   });
   await expect(app.dialog).toContainText('torn.jpg');

@@ -73,6 +73,15 @@ export async function createPointer(page, kind) {
       await device.up(to);
     },
 
+    /** A drag that slows to a stop over half a second, and lets go at once. */
+    async glide(start, target) {
+      const [from, to] = [await aim(start), await centreOf(target)];
+      await device.down(from);
+      for (let step = 1; step <= 30; step += 1)
+        await device.move(along(from, to, 1 - (1 - step / 30) ** 2));
+      await device.up(to);
+    },
+
     /** A drag whose last stretch and release come at once, however busy the machine is. */
     async swipe(start, [dx, dy]) {
       const from = await aim(start);
@@ -81,6 +90,16 @@ export async function createPointer(page, kind) {
       for (const distance of [20, 40, 60])
         await device.move(along(from, to, distance / Math.hypot(dx, dy)));
       await Promise.all([device.move(to), device.up(to)]);
+    },
+
+    /** Puts a second finger down beside the first, and moves it away. */
+    async addFinger(first, { x, y }) {
+      for (const away of [0, 20, 40])
+        await touch(
+          away ? 'touchMove' : 'touchStart',
+          { id: 0, ...first },
+          { id: 1, x, y: y - away },
+        );
     },
 
     /** Spreads two fingers from one gap to another, while their middle moves by `[dx, dy]`. */

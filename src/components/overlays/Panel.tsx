@@ -86,7 +86,7 @@ export function Panel({
         style={[styles.panel, { paddingBottom }, following]}
       >
         <GestureDetector gesture={pull}>
-          <View style={[styles.grip, { paddingBottom: gap, gap: gap / 2 }]}>
+          <View style={[styles.grip, { paddingBottom: gap }]}>
             <View style={styles.handle} />
             <View
               style={styles.header}
@@ -125,7 +125,7 @@ const useStyles = themed((colors) => ({
     borderTopRightRadius: RADIUS.xl,
     boxShadow: `0 0 0 1px ${colors.hairline}, ${SHADOW.floating}`,
   },
-  grip: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
+  grip: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
   handle: {
     width: 40,
     height: 5,

@@ -69,7 +69,12 @@ export const AspectSection = memo(function AspectSection(
       <BasicAspectPicker {...choice} />
       {open && (
         <ScrollIntoView enabled={!!toggled}>
-          <ScrollRow role="radiogroup" aria-label={t('setup.moreShapes')} gap={CHIP_GAP}>
+          <ScrollRow
+            role="radiogroup"
+            aria-label={t('setup.moreShapes')}
+            gap={CHIP_GAP}
+            startAt={MORE_ASPECTS.indexOf(choice.value) / MORE_ASPECTS.length}
+          >
             {chipsFor(MORE_ASPECTS, choice)}
           </ScrollRow>
         </ScrollIntoView>

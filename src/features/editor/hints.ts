@@ -42,6 +42,8 @@ function nextStep(state: EditorState): Hint {
   if (cells.some((cell) => cell && uris[cell.photoId] === null)) return { text: t('hint.missing') };
   if (selectedPhotoId && timesPlaced(content.collage, selectedPhotoId) === 0)
     return { text: t('hint.place') };
+  if (chosenCell !== null)
+    return { text: t('hint.chosen', { cell: chosenCell + 1 }), action: 'adjust' };
 
   const empty = cells.filter((cell) => !cell).length;
   const unplaced = unplacedPhotos(content).length;
@@ -54,8 +56,7 @@ function nextStep(state: EditorState): Hint {
       text: empty > 0 ? howToPlace : t('hint.leftOver', { count: unplaced }),
       action: 'makeRoom',
     };
-  if (chosenCell !== null)
-    return { text: t('hint.chosen', { cell: chosenCell + 1 }), action: 'adjust' };
+
   return { text: empty > 0 ? howToPlace : t('hint.full') };
 }
 

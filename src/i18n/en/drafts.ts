@@ -1,7 +1,7 @@
 export const drafts = {
   home: {
     shortTagline: 'Private collages',
-    tagline: 'Collages that stay on your phone',
+    tagline: 'Collages, kept on your phone',
     count_one: '{{count}} draft on this phone',
     count_other: '{{count}} drafts on this phone',
     fromPhotos: 'Start from photos',

@@ -3,8 +3,9 @@ import { applyEdit, contentOf, redo, removePhoto, undo, type Workspace } from '@
 import { t } from '@/i18n';
 import type { System } from '@/services/types';
 
-import { shownCollage, withWorkspace, type EditorStore } from './state';
+import { shownCollage, type EditorStore } from './state';
 import type { Notice } from './viewState';
+import { withWorkspace } from './withWorkspace';
 
 /** Changes to the open project, and their history. */
 export interface Editing {

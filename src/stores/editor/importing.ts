@@ -19,7 +19,8 @@ import type { PickedPhoto } from '@/services/types';
 
 import type { Runtime } from '../runtime';
 import type { Editing } from './editing';
-import { withWorkspace, type EditorStore } from './state';
+import type { EditorStore } from './state';
+import { withWorkspace } from './withWorkspace';
 
 export interface Skipped {
   name: string;
@@ -94,7 +95,7 @@ export function createImporting(store: EditorStore, deps: ImportDeps): Importing
       const autoLayout = options?.autoLayout
         ? createAutoLayout(
             new Map(jobs.map(({ id, picked }) => [id, picked.size ?? UNKNOWN_SIZE])),
-            collageOf(reserved).aspect,
+            collageOf(reserved),
           )
         : undefined;
       setState({

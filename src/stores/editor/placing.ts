@@ -44,9 +44,7 @@ export function createPlacing(
 
     const strip = stripOf(workspace).map(({ id }) => id);
     const position = strip.indexOf(photoId);
-    const next = [...strip.slice(position), ...strip].find(
-      (id) => timesPlaced(collage(), id) === 0,
-    );
+    const next = strip.slice(position).find((id) => timesPlaced(collage(), id) === 0);
     if (next && !collage().cells.every(Boolean)) setState({ scrollTarget: { photoId: next } });
     if (replaced) notify(t('done.replaced', { cell: cell + 1 }), 'undo');
     else system.announce(t('done.placed', { photo: position + 1, cell: cell + 1 }));

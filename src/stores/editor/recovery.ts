@@ -2,7 +2,7 @@ import { importingIds } from '@/collage/workspace';
 import { t } from '@/i18n';
 import type { Storage } from '@/services/storage';
 
-import { showFailure } from '../toast';
+import { isError, showFailure, toastStore } from '../toast';
 import { currentProject, isDirty, type EditorStore } from './state';
 
 /** Counted from the first change, not the last, so that steady editing cannot put it off. */
@@ -24,7 +24,7 @@ interface RecoveryKeeper {
 export function createRecoveryKeeper(store: EditorStore, storage: Storage): RecoveryKeeper {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
-  let failing = false;
+  let warned = false;
 
   function schedule(delay: number): void {
     if (!stopped) timer ??= setTimeout(() => void write(), delay);
@@ -42,17 +42,19 @@ export function createRecoveryKeeper(store: EditorStore, storage: Storage): Reco
     try {
       if (dirty || pending) await storage.keepRecovery({ ...currentProject(state), pending });
       else await storage.dropRecovery(info.id);
-      failing = false;
+      warned = false;
     } catch (error) {
-      // Said once, and only while there is work at stake in an open editor.
-      if (dirty && !failing && !stopped) showFailure(error, t('saving.recoveryFailed'));
-      failing = dirty;
+      // Said once, while there is work at stake, and not over an error that is still being read.
+      if (dirty && !warned && !stopped && !toastStore.getState().toasts.some(isError)) {
+        showFailure(error, t('saving.recoveryFailed'));
+        warned = true;
+      }
       schedule(RETRY_DELAY_MS);
     }
   }
 
   async function flush(): Promise<void> {
-    if (timer !== undefined || failing) await write();
+    if (timer !== undefined) await write();
   }
 
   store.subscribe(({ workspace, saved, picking }, before) => {

@@ -1,7 +1,6 @@
-import equal from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand';
 
-import { changeLayout, timesPlaced, withoutPhoto } from '@/collage/edits';
+import { timesPlaced, withoutPhoto } from '@/collage/edits';
 import type { Collage, Content, Project } from '@/collage/model';
 import { sameContent } from '@/collage/project';
 import {
@@ -10,7 +9,6 @@ import {
   importingIds,
   isImporting,
   openWorkspace,
-  stripOf,
   type Workspace,
 } from '@/collage/workspace';
 import type { PhotoUris } from '@/services/storage/photoFiles';
@@ -96,28 +94,3 @@ export const hasWorkAtStake = (state: EditorState): boolean =>
 export const isFillingCells = ({ workspace, autoPlacePending }: EditorState): boolean =>
   autoPlacePending ||
   importingIds(workspace).some((id) => timesPlaced(collageOf(workspace), id) > 0);
-
-/** Carries what is being tried on over to a collage that an import has changed beneath it. */
-function rebase(preview: Collage, before: Collage, content: Content): Collage {
-  const { aspect, style, layout } = preview;
-  return {
-    ...(layout === before.layout ? content.collage : changeLayout(layout)(content)),
-    aspect,
-    style,
-  };
-}
-
-/** The change of state that puts a workspace in place, and keeps what refers to it valid. */
-export function withWorkspace(state: EditorState, workspace: Workspace): Partial<EditorState> {
-  const { selectedPhotoId, chosenCell, preview } = state;
-  const [before, after] = [collageOf(state.workspace), collageOf(workspace)];
-  return {
-    workspace,
-    selectedPhotoId: stripOf(workspace).some(({ id }) => id === selectedPhotoId)
-      ? selectedPhotoId
-      : null,
-    chosenCell: chosenCell && Math.min(chosenCell, after.cells.length - 1),
-    preview:
-      preview && !equal(before, after) ? rebase(preview, before, contentOf(workspace)) : preview,
-  };
-}

@@ -1,4 +1,12 @@
-import { autoPlace, blankCollage, changeLayout, clear, reframe, rotate } from '@/collage/edits';
+import {
+  autoPlace,
+  blankCollage,
+  changeLayout,
+  clear,
+  reframe,
+  rotate,
+  swap,
+} from '@/collage/edits';
 import {
   changeAspect,
   closeGaps,
@@ -41,6 +49,11 @@ test('they go by the turned shape of each photo', () => {
   const directionAfter = (...edits) =>
     after(2, TWO, autoPlace, ...edits, closeGaps).collage.layout.direction;
   expect([directionAfter(), directionAfter(rotate(0), rotate(1))]).toEqual(['column', 'row']);
+});
+
+test('a suggested layout is still known for one after a swap and a turn', () => {
+  const tall = after(7, NINE, autoPlace, closeGaps, rotate(0), swap(0, 3), changeAspect('9:16'));
+  expect(tall.collage.layout).toEqual(suggestionsFor(tall, '9:16')[0].layout);
 });
 
 test('a suggested layout follows the aspect, and a grid or a layout of the user’s own stays', () => {

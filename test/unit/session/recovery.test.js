@@ -1,6 +1,7 @@
 import { launch } from '@/app/launch';
 import { changeFit } from '@/collage/edits';
 import { isDirty } from '@/stores/editor/state';
+import { hideToast, showToast, toastStore } from '@/stores/toast';
 
 import { copyOf } from '../../fakes/disk';
 import { createWorld } from '../../fakes/world';
@@ -67,11 +68,16 @@ test('Save waits for imports and keeps the history; an edit made meanwhile stays
   expect(isDirty(session.state())).toBe(false);
 });
 
-test('a backup that fails is tried again without a further edit', async () => {
+test('a backup that fails says so in its turn, and is tried again without a further edit', async () => {
   const session = await world.reopen(await world.saveDraft('Trip'));
   const set = jest.spyOn(world.keyValue, 'set').mockRejectedValue(new Error('ENOSPC'));
   session.clearCell(0);
+  const earlier = showToast({ kind: 'error', text: 'Earlier' });
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(toastStore.getState().toasts).toEqual([earlier]);
+  hideToast(earlier);
   await jest.advanceTimersByTimeAsync(10_000);
+  expect(toastStore.getState().toasts).toMatchObject([{ text: 'Not enough storage' }]);
   expect(await offered()).toEqual([]);
   set.mockRestore();
   await jest.advanceTimersByTimeAsync(3000);

@@ -15,6 +15,8 @@ import type { ScrollerRef } from './blockScrolling';
 import { createTapFilter, type TapFilter } from './tapFilter';
 
 export const NO_CELL = -1;
+/** A touch that travels this far is a drag. Short of it, the finger has only slipped. */
+export const SLIP_DISTANCE = 20;
 
 /** What letting go of a dragged thumbnail would do. */
 export type DragOutcome = 'nothing' | 'place' | 'remove';

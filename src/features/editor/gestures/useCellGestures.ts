@@ -15,13 +15,11 @@ import { useRuntime } from '@/context/runtime';
 import { useSession } from '@/context/session';
 
 import { blockScrolling } from './blockScrolling';
-import { NO_CELL, useGestureState } from './context';
+import { NO_CELL, SLIP_DISTANCE, useGestureState } from './context';
 
 const HOLD_MS = 500;
 /** A touch that travels this far can no longer be a long-press. */
 const STILL_DISTANCE = 10;
-/** One that travels this far is a drag. Short of it, the finger has only slipped. */
-const DRAG_DISTANCE = 20;
 
 export interface CellTouch {
   cell: number;
@@ -127,7 +125,7 @@ export function useCellGestures(origin: Point, enabled: boolean): CellGestures {
       })
       .onUpdate(({ x, y }) => {
         const { cell, start, dragged } = touch.get();
-        if (!dragged && distance(start, { x, y }) < DRAG_DISTANCE) return;
+        if (!dragged && distance(start, { x, y }) < SLIP_DISTANCE) return;
         note({ at: { x, y }, dragged: true });
         dropCell.set(cellAt({ x, y }));
         if (!dragged) scheduleOnRN(lift, cell);

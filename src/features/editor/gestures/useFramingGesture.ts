@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Gesture, type GestureTouchEvent, type ManualGesture } from 'react-native-gesture-handler';
+import { Gesture, type ManualGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -12,17 +12,12 @@ import { useSession } from '@/context/session';
 import { t } from '@/i18n';
 
 import { blockScrolling } from './blockScrolling';
-import { NO_CELL, useGestureState, type LiveFraming } from './context';
+import { NO_CELL, SLIP_DISTANCE, useGestureState, type LiveFraming } from './context';
+import { fingersOf, type Fingers } from './fingers';
 import { useCommitFraming } from './useCommitFraming';
 
-/** One finger that travels less than this is tapping. */
-const TAP_DISTANCE = 8;
-
-interface Fingers {
-  count: number;
-  centre: Point;
-  span: number;
-}
+/** One finger moves the photo after this far on its own cell. Elsewhere it may be a tap that slipped. */
+const START_DISTANCE = 4;
 
 /** Where the fingers and the photo were when the number of fingers last changed. */
 interface Anchor extends Fingers {
@@ -33,17 +28,6 @@ interface Anchor extends Fingers {
 interface Target extends LiveFraming {
   photo: Size;
   rect: Rect;
-}
-
-function fingersOf({ allTouches }: GestureTouchEvent, origin: Point): Fingers {
-  'worklet';
-  const first = allTouches[0] ?? origin;
-  const second = allTouches[1] ?? first;
-  return {
-    count: allTouches.length,
-    centre: { x: (first.x + second.x) / 2 - origin.x, y: (first.y + second.y) / 2 - origin.y },
-    span: Math.max(1, distance(first, second)),
-  };
 }
 
 /**
@@ -57,11 +41,12 @@ export function useFramingGesture(
   adjustedCell: number | null,
   enabled: boolean,
 ): { gesture: ManualGesture; pinchedCell: number } {
-  const { notify } = useSession();
+  const { notify, tapCell } = useSession();
   const commit = useCommitFraming();
   const { tapFilter, scroller, areas, liveFraming } = useGestureState();
   const [pinchedCell, setPinchedCell] = useState(NO_CELL);
   const anchor = useSharedValue<Anchor | null>(null);
+  const travelled = useSharedValue(0);
   const active = useSharedValue(false);
 
   const gesture = useMemo(() => {
@@ -100,15 +85,18 @@ export function useFramingGesture(
       if (active.get()) scheduleOnRN(end, liveFraming.get());
       active.set(false);
       anchor.set(null);
+      travelled.set(0);
     };
 
     const manual = Gesture.Manual()
       .withTestId('framing')
       .enabled(enabled)
 
-      .onTouchesDown((event) => {
+      .onTouchesDown((event, manager) => {
         if (event.numberOfTouches === 1) scheduleOnRN(reset);
-        anchorAt(fingersOf(event, origin));
+        // A second finger ends a swap that is under way, and starts nothing.
+        if (!active.get() && travelled.get() >= SLIP_DISTANCE) manager.fail();
+        else anchorAt(fingersOf(event, origin));
       })
       .onTouchesMove((event, manager) => {
         const fingers = fingersOf(event, origin);
@@ -116,8 +104,10 @@ export function useFramingGesture(
         if (from?.count !== fingers.count) return anchorAt(fingers);
 
         if (!active.get()) {
+          travelled.set(distance(from.centre, fingers.centre));
+          const onCell = hitTest(areas.get(), from.centre) === adjustedCell;
           const dragging =
-            adjustedCell !== null && distance(from.centre, fingers.centre) >= TAP_DISTANCE;
+            adjustedCell !== null && travelled.get() >= (onCell ? START_DISTANCE : SLIP_DISTANCE);
           if (fingers.count < 2 && !dragging) return;
           active.set(true);
           manager.activate();
@@ -135,8 +125,11 @@ export function useFramingGesture(
       })
       .onTouchesUp(({ numberOfTouches }, manager) => {
         if (numberOfTouches > 0) return;
-        if (active.get()) manager.end();
-        else manager.fail();
+        if (active.get()) return manager.end();
+        const from = anchor.get();
+        const tapped = from && travelled.get() > 0 ? hitTest(areas.get(), from.centre) : NO_CELL;
+        if (adjustedCell !== null && tapped !== NO_CELL) scheduleOnRN(tapCell, tapped);
+        manager.fail();
       })
       // When the system takes the touches, iOS reports this and nothing more.
       .onTouchesCancelled(finish)
@@ -148,6 +141,7 @@ export function useFramingGesture(
     adjustedCell,
     enabled,
     notify,
+    tapCell,
     commit,
     tapFilter,
     scroller,
@@ -155,6 +149,7 @@ export function useFramingGesture(
     liveFraming,
     anchor,
     active,
+    travelled,
   ]);
 
   return { gesture, pinchedCell };

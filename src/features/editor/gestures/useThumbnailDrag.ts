@@ -22,14 +22,16 @@ const SIDEWAYS_DISTANCE = 16;
 const REMOVE_DISTANCE = 24;
 const REMOVE_SPEED = 600;
 /** A finger that stays within this distance for this long has come to rest. */
-const REST_DISTANCE = 8;
-const REST_MS = 140;
+const REST_DISTANCE = 20;
+const REST_MS = 70;
+/** So has one that lifts at less than this speed. */
+const REST_SPEED = 300;
 
 interface Progress {
   start: Point;
   /** Where the finger has been, give or take, since it last moved on. */
   restingAt: Point;
-  /** It began with a hold or has rested over a cell, and so can no longer remove. */
+  /** It began with a hold or has rested as high as the canvas, and so can no longer remove. */
   placing: boolean;
   moved: boolean;
 }
@@ -66,8 +68,8 @@ export function useThumbnailDrag(
 
     const cellAt = ({ x, y }: Point): number => {
       'worklet';
-      const corner = measure(canvas);
-      return corner ? hitTest(areas.get(), { x: x - corner.pageX, y: y - corner.pageY }) : NO_CELL;
+      const box = measure(canvas);
+      return box ? hitTest(areas.get(), { x: x - box.pageX, y: y - box.pageY }) : NO_CELL;
     };
     const show = (at: Point, now: Progress): void => {
       'worklet';
@@ -81,6 +83,11 @@ export function useThumbnailDrag(
         outcome: removes ? 'remove' : cell === NO_CELL ? 'nothing' : 'place',
       });
     };
+    const rest = (now: Progress): void => {
+      'worklet';
+      const [at, box] = [thumbnailDrag.get(), measure(canvas)];
+      if (box && at.y < box.pageY + box.height) show(at, { ...now, placing: true });
+    };
     const follow = ({ absoluteX, absoluteY }: PanGestureHandlerEventPayload): void => {
       'worklet';
       const at = { x: absoluteX, y: absoluteY };
@@ -90,8 +97,7 @@ export function useThumbnailDrag(
       show(at, { ...before, restingAt: at, moved: true });
       setTimeout(() => {
         const later = progress.get();
-        if (later && distance(later.restingAt, at) === 0 && cellAt(thumbnailDrag.get()) !== NO_CELL)
-          show(thumbnailDrag.get(), { ...later, placing: true });
+        if (later && distance(later.restingAt, at) === 0) rest(later);
       }, REST_MS);
     };
 
@@ -112,8 +118,11 @@ export function useThumbnailDrag(
         .onEnd((event, completed) => {
           follow(event);
           const last = progress.get();
-          let outcome: DragOutcome | 'select' = thumbnailDrag.get().outcome;
-          if (held && !last?.moved) outcome = 'select';
+          const slowing = last && distance(last.restingAt, thumbnailDrag.get()) > 0;
+          if (slowing && Math.hypot(event.velocityX, event.velocityY) < REST_SPEED) rest(last);
+          let outcome: DragOutcome | 'select' = last?.moved
+            ? thumbnailDrag.get().outcome
+            : 'select';
           if (!last?.placing && event.velocityY < -REMOVE_SPEED) outcome = 'remove';
           scheduleOnRN(drop, completed ? outcome : 'nothing', dropCell.get());
           progress.set(null);

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { dotsPerInch, isPaper } from '@/collage/aspects';
 import type { Collage } from '@/collage/model';
 import type { Scene } from '@/collage/scene';
 import { exportBackground } from '@/collage/settings';
-import { collageOf } from '@/collage/workspace';
+import { collageOf, importingIds } from '@/collage/workspace';
 import { Button } from '@/components/Button';
 import { CollageView } from '@/components/collage/CollageView';
 import { scaleScene } from '@/components/collage/scaleScene';
@@ -17,6 +17,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { ProgressBar } from '@/components/ProgressBar';
 import { ScaleToFit } from '@/components/ScaleToFit';
 import { RADIUS, SPACE } from '@/constants/metrics';
+import { paletteOn } from '@/constants/palettes';
 import { useSettings } from '@/context/runtime';
 import { useEditor, useSession } from '@/context/session';
 import { themed } from '@/context/theme';
@@ -64,13 +65,18 @@ function Content({ waiting, attempts, retry, share, close }: ExportFlow): ReactE
   const outcome = status && !('progress' in status) ? status : null;
   const scene = useScene(useSettings(({ settings }) => exportBackground(settings.theme)));
   const collage = useEditor(({ workspace }) => collageOf(workspace));
+  const importing = useEditor(({ workspace }) => importingIds(workspace).length);
   const closeLabel = outcome
     ? t(outcome.phase === 'saved' ? 'common.done' : 'common.close')
     : t('common.cancel');
 
   return (
     <Sheet
-      title={t(`export.${outcome?.phase ?? (waiting ? 'waiting' : 'running')}`)}
+      title={
+        waiting
+          ? t('export.waiting', { count: importing })
+          : t(`export.${outcome?.phase ?? 'running'}`)
+      }
       subtitle={describe(collage, scene)}
       footer={
         <EvenRow>
@@ -96,6 +102,14 @@ function Content({ waiting, attempts, retry, share, close }: ExportFlow): ReactE
       )}
       <View style={styles.well}>
         <ExportPreview scene={scene} />
+        {waiting && (
+          <ActivityIndicator
+            aria-hidden
+            size="large"
+            color={paletteOn(scene.background).accent}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {!outcome && (
           <ProgressBar
             label={t('export.progress')}

@@ -22,7 +22,7 @@ import { DraggedPhoto } from './DraggedPhoto';
 import { LivePhoto } from './LivePhoto';
 import { CellRing, DropRing } from './rings';
 import { SettlingPicture } from './SettlingPicture';
-import { useGestureState } from '../../gestures/context';
+import { NO_CELL, useGestureState } from '../../gestures/context';
 import { useCellGestures } from '../../gestures/useCellGestures';
 import { useFramingGesture } from '../../gestures/useFramingGesture';
 import { Dividers } from '../layout/Dividers';
@@ -92,7 +92,7 @@ export const Canvas = memo(function Canvas({ room }: { room: Size }): ReactEleme
                   source={sourceOf(framed)}
                 />
               )}
-              {chosenCell !== null && <CellRing scene={scene} cell={chosenCell} />}
+              <CellRing scene={scene} cell={framed?.cell ?? chosenCell ?? NO_CELL} />
               {(dragged || draggingThumbnail) && <DropRing scene={scene} />}
               {dragged && (
                 <DraggedPhoto

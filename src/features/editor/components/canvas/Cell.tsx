@@ -62,7 +62,8 @@ export const Cell = memo(function Cell({ index, name, holds, rect, radius }: Pro
             styles.marks,
             rounded,
             (holds === 'missing' || holds === 'importing') && styles.undrawn,
-            pressed && styles.pressed,
+            // In Adjust the finger may be moving another cell's photo.
+            pressed && !session.store.getState().panel && styles.pressed,
           ]}
         >
           {holds === 'nothing' && !outlined && (

@@ -49,7 +49,7 @@ export function LivePhoto({ scene, picture, source }: Props): ReactElement | nul
   );
   return (
     <Animated.View testID="live-photo" style={[absoluteRect(rect), styles.layer, shown]}>
-      {image(0.4)}
+      {image(0.3)}
       <View
         style={[styles.clip, { backgroundColor: scene.background, borderRadius: scene.radius }]}
       >

@@ -7,15 +7,20 @@ import { absoluteRect } from '@/components/collage/absoluteRect';
 import { themed } from '@/context/theme';
 
 import { useGestureState } from '../../gestures/context';
+import { useHighContrast } from '../../hooks/useSeparator';
 
-const OUTER_WIDTH = 3;
+const OVERHANG = 3;
 
 /** One line is dark and the other light, so the ring shows on any photo or background. */
 function Lines({ radius }: { radius: number }): ReactElement {
   const styles = useStyles();
+  // In high contrast every cell has an outline, from which the ring must stand out.
+  const borderWidth = useHighContrast() ? 8 : OVERHANG;
   return (
-    <View style={[styles.outer, { borderRadius: radius && radius + OUTER_WIDTH }]}>
-      <View style={[styles.inner, { borderRadius: radius }]} />
+    <View style={[styles.outer, { borderWidth, borderRadius: radius && radius + OVERHANG }]}>
+      <View
+        style={[styles.inner, { borderRadius: Math.max(0, radius + OVERHANG - borderWidth) }]}
+      />
     </View>
   );
 }
@@ -58,6 +63,6 @@ export function DropRing({ scene: { cells, radius } }: { scene: Scene }): ReactE
 
 const useStyles = themed((colors) => ({
   ring: { position: 'absolute', pointerEvents: 'none' },
-  outer: { flex: 1, margin: -OUTER_WIDTH, borderWidth: OUTER_WIDTH, borderColor: colors.accent },
+  outer: { flex: 1, margin: -OVERHANG, borderColor: colors.accent },
   inner: { flex: 1, borderWidth: 2, borderColor: colors.canvas },
 }));

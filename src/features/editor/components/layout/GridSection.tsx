@@ -57,7 +57,12 @@ export const GridSection = memo(function GridSection(): ReactElement {
         />
       }
     >
-      <ScrollRow role="radiogroup" aria-label={t('setup.grid')} gap={CHIP_GAP}>
+      <ScrollRow
+        role="radiogroup"
+        aria-label={t('setup.grid')}
+        gap={CHIP_GAP}
+        startAt={GRID_PRESETS.findIndex((preset) => sameGrid(preset, grid)) / GRID_PRESETS.length}
+      >
         {GRID_PRESETS.map((preset, index) => (
           <GridChip
             key={index}

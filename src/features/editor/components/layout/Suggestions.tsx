@@ -3,31 +3,20 @@ import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import { changeLayout } from '@/collage/edits';
 import { placementsToFit, suggestionsFor } from '@/collage/fitting';
-import { layOut, type Scene } from '@/collage/scene';
+import { layOut } from '@/collage/scene';
 import { Choice } from '@/components/choices/Choice';
-import { CollageView } from '@/components/collage/CollageView';
 import { scaleScene } from '@/components/collage/scaleScene';
 import { ScrollRow } from '@/components/ScrollRow';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { RADIUS, RING_ROOM, TOUCH } from '@/constants/metrics';
 import { useEditor, useSession } from '@/context/session';
 import { themed, usePalette } from '@/context/theme';
 import { useCompact } from '@/hooks/useCompact';
 import { t } from '@/i18n';
-import { shownCollage, usableContent } from '@/stores/editor/state';
+import { isFillingCells, shownCollage, usableContent } from '@/stores/editor/state';
 
-const Miniature = memo(function Miniature({ scene }: { scene: Scene }): ReactElement {
-  const uris = useEditor((state) => state.uris);
-  return (
-    <CollageView
-      scene={scene}
-      sourceOf={({ photo }) => {
-        const uri = uris[photo.id]?.thumb;
-        return uri ? { uri } : null;
-      }}
-    />
-  );
-});
+import { Miniature } from './Miniature';
 
 /** "For your 7 photos": layouts that fit them, each drawn with the photos themselves. */
 export const Suggestions = memo(function Suggestions(): ReactElement | null {
@@ -40,9 +29,10 @@ export const Suggestions = memo(function Suggestions(): ReactElement | null {
   const content = useMemo(() => usableContent({ workspace, uris }), [workspace, uris]);
   const placements = useMemo(() => placementsToFit(content), [content]);
 
+  const waiting = useEditor(isFillingCells);
   // Null at first, so that the panel paints before any layout is searched for.
   const aspect = useDeferredValue(
-    useEditor((state) => shownCollage(state).aspect),
+    useEditor((state) => (waiting ? null : shownCollage(state).aspect)),
     null,
   );
   const suggestions = useMemo(
@@ -77,6 +67,11 @@ export const Suggestions = memo(function Suggestions(): ReactElement | null {
         gap={2}
         style={{ height: side + 2 * RING_ROOM }}
       >
+        {waiting && (
+          <Text variant="small" tone="muted" style={styles.waiting}>
+            {t('hint.importing')}
+          </Text>
+        )}
         {suggestions.map(({ layout, kind, scene }, index) => (
           <Choice
             key={index}
@@ -109,5 +104,6 @@ const useStyles = themed((colors) => ({
     borderColor: 'transparent',
     borderRadius: RADIUS.sm,
   },
+  waiting: { alignSelf: 'center' },
   chosen: { borderColor: colors.accent },
 }));

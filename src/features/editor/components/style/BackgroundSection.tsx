@@ -13,6 +13,7 @@ import { RADIUS, TOUCH } from '@/constants/metrics';
 import { paletteOn } from '@/constants/palettes';
 import { useEditor, useSession } from '@/context/session';
 import { themed } from '@/context/theme';
+import { useCompact } from '@/hooks/useCompact';
 import { t } from '@/i18n';
 import { shownCollage } from '@/stores/editor/state';
 
@@ -39,10 +40,12 @@ export function BackgroundSection(): ReactElement {
   const styles = useStyles();
   const { preview } = useSession();
   const value = useEditor((state) => shownCollage(state).style.background);
+  // A small phone cannot hold all eight, and this gap lets its edge cut through one.
+  const gap = useCompact() ? 3 : 0;
   const detail = useExportsOnWhite() ? t('style.autoOnWhite') : t(`style.backgrounds.${value}`);
   return (
     <Section title={t('style.background')} detail={detail}>
-      <ScrollRow role="radiogroup" aria-label={t('style.background')} gap={0} style={styles.row}>
+      <ScrollRow role="radiogroup" aria-label={t('style.background')} gap={gap} style={styles.row}>
         {BACKGROUNDS.map((background) => (
           <Choice
             key={background}
