@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/metrics';
+import { ICON_BOX, RADIUS, SPACE } from '@/constants/metrics';
 import { themed } from '@/context/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -82,14 +82,7 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: SPACE.xs,
   },
-  tile: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 10,
-    backgroundColor: colors.tint,
-  },
+  tile: { ...ICON_BOX, borderRadius: 10, backgroundColor: colors.tint },
   dangerTile: { backgroundColor: colors.dangerTint },
   rest: {
     flex: 1,

@@ -7,6 +7,14 @@ export const SHADOW = {
   floating: '0 6px 16px rgba(0, 0, 0, 0.22)',
 } as const;
 
+/** The tinted shape behind an icon. */
+export const ICON_BOX = {
+  width: 36,
+  height: 36,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
+
 /** The least width and height of anything that can be tapped. */
 export const TOUCH = 44;
 /** Around a thumbnail or a suggested layout, for the ring that marks the chosen one. */

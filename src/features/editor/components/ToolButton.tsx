@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Press, type PressProps } from '@/components/Press';
 import { Text } from '@/components/Text';
-import { RADIUS } from '@/constants/metrics';
+import { ICON_BOX, RADIUS } from '@/constants/metrics';
 import { themed } from '@/context/theme';
 
 interface Props extends PressProps {
@@ -35,13 +35,6 @@ export function ToolButton({ icon, label, highlighted, style, ...rest }: Props):
 
 const useStyles = themed((colors) => ({
   tool: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: 3, paddingHorizontal: 2 },
-  disc: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.fill,
-  },
+  disc: { ...ICON_BOX, borderRadius: RADIUS.pill, backgroundColor: colors.fill },
   highlighted: { backgroundColor: colors.accent },
 }));

@@ -6,7 +6,7 @@ import type { Rect } from '@/collage/model';
 import { absoluteRect } from '@/components/collage/absoluteRect';
 import { Icon } from '@/components/Icon';
 import { Press } from '@/components/Press';
-import { RADIUS } from '@/constants/metrics';
+import { ICON_BOX, RADIUS } from '@/constants/metrics';
 import { OVER_PHOTO } from '@/constants/palettes';
 import { useSession } from '@/context/session';
 import { themed, usePalette } from '@/context/theme';
@@ -97,14 +97,7 @@ const useStyles = themed((colors) => ({
   undrawn: { backgroundColor: colors.fill },
   pressed: { backgroundColor: OVER_PHOTO.dim },
   dashes: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
-  disc: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.tint,
-  },
+  disc: { ...ICON_BOX, borderRadius: RADIUS.pill, backgroundColor: colors.tint },
   // One line is dark and the other light, so the outline shows on any photo.
   outline: { borderWidth: 2, borderColor: colors.text },
   counterLine: { flex: 1, borderWidth: 1, borderColor: colors.canvas },
