@@ -19,7 +19,7 @@ function measure({ pixel, size: [side] }) {
   const border = first(4, (x) => dark(x, row));
   const gapStart = first(border, (x) => !dark(x, row));
   const gap = first(gapStart, (x) => dark(x, row)) - gapStart;
-  const corner = first(4, (at) => dark(at, at)) - border;
+  const corner = first(border, (at) => dark(at, at)) - border;
   return { side, lengths: [border, gap, corner].map((length) => length / side) };
 }
 
