@@ -1,5 +1,5 @@
 import { gridOf } from './grid';
-import { cellAreas, divide, sum } from './layout';
+import { cellAreas, divide, lowestTerms, sum } from './layout';
 import type { Layout, Point, Rect, Split } from './model';
 import { clamp } from './rect';
 
@@ -78,16 +78,13 @@ export function snapDivider(
   return targets.find((target) => Math.abs(target - position) <= reach) ?? position;
 }
 
-const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
-
 function reweigh({ weights }: Split, index: number, share: number): number[] {
   const edges = weights.map((_, at) =>
     Math.round(
       TOTAL_WEIGHT * (at === index ? share : sum(weights.slice(0, at + 1)) / sum(weights)),
     ),
   );
-  const moved = edges.map((edge, at) => edge - (edges[at - 1] ?? 0));
-  return moved.map((weight) => weight / moved.reduce(gcd));
+  return lowestTerms(edges.map((edge, at) => edge - (edges[at - 1] ?? 0)));
 }
 
 export function moveDivider(layout: Layout, divider: Divider, position: number): Layout {

@@ -9,6 +9,14 @@ const MIN_CELL_SHARE = 0.04;
 
 export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
 
+const gcd = (a: number, b: number): number => (b > 0 ? gcd(b, a % b) : a);
+
+/** The smallest whole weights in the same proportions, so that layouts that look the same are equal. */
+export function lowestTerms(weights: readonly number[]): number[] {
+  const divisor = weights.reduce(gcd);
+  return weights.map((weight) => weight / divisor);
+}
+
 export const countCells = (layout: Layout): number =>
   layout === 'cell' ? 1 : sum(layout.parts.map(countCells));
 

@@ -14,6 +14,10 @@ export const wholeOf = ({ width, height }: Size): Rect => ({ x: 0, y: 0, width, 
 
 export const shortEdgeOf = ({ width, height }: Size): number => Math.min(width, height);
 
+export const longEdgeOf = ({ width, height }: Size): number => Math.max(width, height);
+
+export const areaOf = ({ width, height }: Size): number => width * height;
+
 /** Moves the top and left edges in by `start`, and the bottom and right ones by `end`. */
 export const inset = ({ x, y, width, height }: Rect, start: number, end = start): Rect => ({
   x: x + start,
@@ -21,6 +25,9 @@ export const inset = ({ x, y, width, height }: Rect, start: number, end = start)
   width: Math.max(0, width - start - end),
   height: Math.max(0, height - start - end),
 });
+
+export const squareAround = ({ x, y }: Point, reach: number): Rect =>
+  inset({ x, y, width: 0, height: 0 }, -reach);
 
 export const scaleToFit = (inner: Size, outer: Size): number =>
   Math.min(outer.width / inner.width, outer.height / inner.height);

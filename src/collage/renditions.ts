@@ -1,6 +1,6 @@
 import type { Photo, Rect, Size } from './model';
-import { scalePixels, scaleRect, snapInside } from './rect';
-import { type Picture } from './scene';
+import { areaOf, longEdgeOf, scalePixels, scaleRect, shortEdgeOf, snapInside } from './rect';
+import { enlargementOf, type Picture } from './scene';
 
 /** The three files of a photo. Only the preview and the thumbnail are ever drawn. */
 export interface Renditions {
@@ -25,16 +25,14 @@ export function renditionNames({ id, copyName, alpha }: Photo): Renditions {
   };
 }
 
-export const pixelsOf = ({ width, height }: Size): number => width * height;
-export const bitmapBytes = (size: Size): number => pixelsOf(size) * 4;
-const longEdgeOf = ({ width, height }: Size): number => Math.max(width, height);
+export const bitmapBytes = (size: Size): number => areaOf(size) * 4;
 
 /** Sized by the short edge, so that a cropped panorama stays sharp. Never enlarges. */
 function reduced(size: Size, shortEdge: number, maxPixels: number): Size {
   const scale = Math.min(
     1,
-    shortEdge / Math.min(size.width, size.height),
-    Math.sqrt(maxPixels / pixelsOf(size)),
+    shortEdge / shortEdgeOf(size),
+    Math.sqrt(maxPixels / areaOf(size)),
     MAX_DRAWN_EDGE / longEdgeOf(size),
   );
   return scalePixels(size, scale);
@@ -56,7 +54,7 @@ function subsampled(size: Size, longEdge: number): Size {
 
 /** `longEdge`, or less if the decoder would read more than `maxPixels` on its way there. */
 export function limitDecodeEdge(size: Size, longEdge: number, maxPixels: number): number {
-  const halvings = Math.max(0, Math.ceil(Math.log2(pixelsOf(size) / maxPixels) / 2));
+  const halvings = Math.max(0, Math.ceil(Math.log2(areaOf(size) / maxPixels) / 2));
   return Math.min(longEdge, Math.floor(longEdgeOf(size) / 2 ** halvings));
 }
 
@@ -80,13 +78,11 @@ export function uprightSize(reported: Size | null, decoded: Size): Size {
 }
 
 /** The long edge to decode a photo at for one tile. */
-export function tileDecodeEdge({ photo, region, rect }: Picture): number {
-  const scale = Math.max(rect.width / region.width, rect.height / region.height);
-  return Math.ceil(longEdgeOf(photo) * Math.min(1, scale));
-}
+export const tileDecodeEdge = (picture: Picture): number =>
+  Math.ceil(longEdgeOf(picture.photo) * Math.min(1, enlargementOf(picture)));
 
 export const canCutWhileEditing = (picture: Picture): boolean =>
-  pixelsOf(subsampled(picture.photo, tileDecodeEdge(picture))) <= MAX_EDITING_DECODE_PIXELS;
+  areaOf(subsampled(picture.photo, tileDecodeEdge(picture))) <= MAX_EDITING_DECODE_PIXELS;
 
 /** A decoder's rounding may leave its result a pixel short. */
 export const hasDetailFor = (picture: Picture, decoded: Size): boolean =>

@@ -30,7 +30,7 @@ export function Row({
   const styles = useStyles();
   const content = (
     <>
-      <View style={[styles.tile, danger && styles.dangerTile]}>
+      <View style={[styles.iconBox, danger && styles.dangerBox]}>
         <Icon name={icon} size={18} tone={danger ? 'danger' : 'accent'} />
       </View>
       <View style={styles.rest}>
@@ -82,8 +82,8 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: SPACE.xs,
   },
-  tile: { ...ICON_BOX, borderRadius: 10, backgroundColor: colors.tint },
-  dangerTile: { backgroundColor: colors.dangerTint },
+  iconBox: { ...ICON_BOX, borderRadius: 10, backgroundColor: colors.tint },
+  dangerBox: { backgroundColor: colors.dangerTint },
   rest: {
     flex: 1,
     flexDirection: 'row',

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 
 import { layOut, type Scene } from '@/collage/scene';
-import { contentOf } from '@/collage/workspace';
 import { useEditor, useSession } from '@/context/session';
+import { shownContent } from '@/stores/editor/state';
 
 /** The open collage in export pixels, or its preview if there is one. */
 export function useScene(autoBackground?: string): Scene {
   const { longEdge } = useSession();
   const workspace = useEditor((state) => state.workspace);
   const preview = useEditor((state) => state.preview);
-  return useMemo(() => {
-    const { collage, photos } = contentOf(workspace);
-    return layOut({ collage: preview ?? collage, photos }, longEdge, autoBackground);
-  }, [workspace, preview, longEdge, autoBackground]);
+  return useMemo(
+    () => layOut(shownContent({ workspace, preview }), longEdge, autoBackground),
+    [workspace, preview, longEdge, autoBackground],
+  );
 }

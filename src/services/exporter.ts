@@ -3,8 +3,7 @@ import type { View } from 'react-native';
 
 import type { Size } from '@/collage/model';
 import { exportName } from '@/collage/names';
-import { wholeOf } from '@/collage/rect';
-import { pixelsOf } from '@/collage/renditions';
+import { areaOf, wholeOf } from '@/collage/rect';
 import { type Scene } from '@/collage/scene';
 
 import { createDeadline } from './deadline';
@@ -72,7 +71,7 @@ export function createExporter(
     const begin = (phase: ExportPhase): void => onProgress(phase, PROGRESS_AT[phase]);
     begin('cutting');
     if (!(await gallery.requestAccess())) throw new Failure('galleryDenied');
-    await ensureRoom(files, pixelsOf(scene.size) * BYTES_PER_PIXEL);
+    await ensureRoom(files, areaOf(scene.size) * BYTES_PER_PIXEL);
 
     const perTile = (PROGRESS_AT.capturing - PROGRESS_AT.cutting) / scene.pictures.length;
     const cut = await tiles.cut(scene.pictures, signal, (done) =>

@@ -1,9 +1,9 @@
 import type { Photo, Size } from '@/collage/model';
+import { areaOf } from '@/collage/rect';
 import {
   importDecodeEdge,
   MAX_PHOTO_BYTES,
   MAX_PHOTO_PIXELS,
-  pixelsOf,
   renditionNames,
   uprightSize,
   type Renditions,
@@ -37,7 +37,7 @@ async function validatePick(files: Files, picked: PickedPhoto): Promise<void> {
   if (!picked.mimeType?.startsWith('image/')) throw new Failure('notAPhoto');
   const bytes = await files.size(picked.uri);
   if (bytes === 0) throw new Failure('emptyFile');
-  if (bytes > MAX_PHOTO_BYTES || (picked.size && pixelsOf(picked.size) > MAX_PHOTO_PIXELS)) {
+  if (bytes > MAX_PHOTO_BYTES || (picked.size && areaOf(picked.size) > MAX_PHOTO_PIXELS)) {
     throw new Failure('tooLarge');
   }
   // The file is only moved, but expo-image keeps a copy of what it decodes until the next tidy.

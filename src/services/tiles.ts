@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
-import { hasDetailFor, pixelsOf, tileDecodeEdge, tileRegion } from '@/collage/renditions';
+import { areaOf } from '@/collage/rect';
+import { hasDetailFor, tileDecodeEdge, tileRegion } from '@/collage/renditions';
 import { uprightPicture, type Picture } from '@/collage/scene';
 
 import { encodingFor, type DecodedImage, type DecodeQueue } from './decodeQueue';
@@ -39,7 +40,7 @@ export function createTiles(files: Files, decodeQueue: DecodeQueue, folder: stri
   async function write(image: DecodedImage, picture: Picture): Promise<string> {
     const { photo, rect } = picture;
     const uri = await image.cut(tileRegion(picture, image), rect, encodingFor(photo, TILE_QUALITY));
-    ready.set(keyOf(picture), uri, { size: pixelsOf(rect) });
+    ready.set(keyOf(picture), uri, { size: areaOf(rect) });
     return uri;
   }
 

@@ -2,7 +2,7 @@ import type { GestureResponderEvent } from 'react-native';
 import { createStore } from 'zustand';
 
 import type { Rect } from '@/collage/model';
-import { hitTest, inset } from '@/collage/rect';
+import { hitTest, squareAround } from '@/collage/rect';
 
 /** How far from the first tap of a double tap the second may land. */
 const SLOP = 28;
@@ -20,7 +20,7 @@ export function guardDoubleTap(event: GestureResponderEvent | undefined, action:
     const { area } = doubleTapStore.getState();
     // A busy phone can deliver both taps before it has drawn the shield.
     if (area && hitTest([area], { x, y }) === 0) return;
-    doubleTapStore.setState({ area: inset({ x, y, width: 0, height: 0 }, -SLOP) });
+    doubleTapStore.setState({ area: squareAround({ x, y }, SLOP) });
   }
   action();
 }

@@ -1,8 +1,8 @@
 import { gridLayout } from '../grid';
 import { cellAreas, thinnestOf } from '../layout';
 import type { Rect, Size } from '../model';
-import { scaleRect, wholeOf } from '../rect';
-import { areaOf, aspectOf, elongation } from './measures';
+import { areaOf, scaleRect, wholeOf } from '../rect';
+import { aspectOf, elongation } from './measures';
 import { byCost, rate, type Candidate } from './rating';
 import { searchBlocks, type Block, type Direction } from './search';
 import { stretch } from './stretch';

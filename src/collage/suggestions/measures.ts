@@ -1,9 +1,8 @@
 import { sum } from '../layout';
 import type { Rect, Size } from '../model';
+import { areaOf } from '../rect';
 
 export const aspectOf = (size: Size): number => size.width / size.height;
-
-export const areaOf = (size: Size): number => size.width * size.height;
 
 /** The long side over the short one. */
 export const elongation = (aspect: number): number => (aspect < 1 ? 1 / aspect : aspect);

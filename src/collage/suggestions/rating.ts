@@ -1,7 +1,8 @@
 import { equalGridOf } from '../grid';
 import { sum } from '../layout';
 import type { Layout, Rect } from '../model';
-import { areaOf, cropOf } from './measures';
+import { areaOf } from '../rect';
+import { cropOf } from './measures';
 import { UNEVEN_COST } from './search';
 import type { Arrangement } from './stretch';
 import type { Target } from './targets';

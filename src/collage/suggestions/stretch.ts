@@ -1,4 +1,4 @@
-import { sum } from '../layout';
+import { lowestTerms, sum } from '../layout';
 import type { Layout, Rect } from '../model';
 import { across, lengthOf, type Block, type Direction } from './search';
 
@@ -17,8 +17,6 @@ interface Span {
 const UNITS = 840;
 /** Edges that miss each other by less would look like a mistake. */
 const SNAP_DISTANCE = 0.03 * UNITS;
-
-const gcd = (a: number, b: number): number => (b > 0 ? gcd(b, a % b) : a);
 
 const rectOf = (horizontal: Span, vertical: Span): Rect => ({
   x: horizontal.from / UNITS,
@@ -70,8 +68,7 @@ export function stretch(whole: Block, outerDirection: Direction, evenness: numbe
       weights.push(span.to - span.from);
       return place(part, across(direction), beside, span);
     });
-    const divisor = weights.reduce(gcd);
-    return { direction, weights: weights.map((weight) => weight / divisor), parts };
+    return { direction, weights: lowestTerms(weights), parts };
   }
 
   const side = { from: 0, to: UNITS };

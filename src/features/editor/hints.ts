@@ -1,7 +1,7 @@
 import { timesPlaced, unplacedPhotos } from '@/collage/edits';
 import { closeGaps, makeRoom } from '@/collage/fitting';
 import { MAX_CELLS } from '@/collage/model';
-import { importingIds, stripOf } from '@/collage/workspace';
+import { importingIds, isImporting, stripOf } from '@/collage/workspace';
 import { t } from '@/i18n';
 import type { Session } from '@/stores/editor/session';
 import { isFillingCells, usableContent, type EditorState } from '@/stores/editor/state';
@@ -48,7 +48,7 @@ function nextStep(state: EditorState): Hint {
   const empty = cells.filter((cell) => !cell).length;
   const unplaced = unplacedPhotos(content).length;
   const howToPlace = t(selectedPhotoId ? 'hint.place' : 'hint.choose');
-  if (importingIds(workspace).length > 0) return { text: howToPlace };
+  if (isImporting(workspace)) return { text: howToPlace };
   if (unplaced === 0 && empty > 0)
     return { text: t('hint.emptyCells', { count: empty }), action: 'closeGaps' };
   if (unplaced > empty && cells.length - empty + unplaced <= MAX_CELLS)

@@ -64,7 +64,7 @@ export const system: System = {
 
   applyTheme(scheme, background) {
     Appearance.setColorScheme(scheme);
-    // Its buttons would go on following the system's scheme.
+    // Its buttons would go on following the system's scheme. The style names their colour.
     if (Platform.OS === 'android') NavigationBar.setStyle(scheme === 'dark' ? 'light' : 'dark');
     void setBackgroundColorAsync(background).catch(ignore);
   },

@@ -1,9 +1,9 @@
 import type { Edit } from '@/collage/edits';
-import { applyEdit, contentOf, redo, removePhoto, undo, type Workspace } from '@/collage/workspace';
+import { applyEdit, redo, removePhoto, undo, type Workspace } from '@/collage/workspace';
 import { t } from '@/i18n';
 import type { System } from '@/services/types';
 
-import { shownCollage, type EditorStore } from './state';
+import { shownCollage, shownContent, type EditorStore } from './state';
 import type { Notice } from './viewState';
 import { withWorkspace } from './withWorkspace';
 
@@ -49,10 +49,7 @@ export function createEditing(store: EditorStore, system: System): Editing {
     notify,
     cancelPreview,
 
-    preview: (what) =>
-      setState((state) => ({
-        preview: what({ ...contentOf(state.workspace), collage: shownCollage(state) }),
-      })),
+    preview: (what) => setState((state) => ({ preview: what(shownContent(state)) })),
 
     commitPreview() {
       const collage = shownCollage(getState());

@@ -70,6 +70,11 @@ export const shownCollage = ({
   workspace,
 }: Pick<EditorState, 'preview' | 'workspace'>): Collage => preview ?? collageOf(workspace);
 
+export const shownContent = (state: Pick<EditorState, 'preview' | 'workspace'>): Content => ({
+  ...contentOf(state.workspace),
+  collage: shownCollage(state),
+});
+
 /** The collage, with the photos that can be placed in it. */
 export function usableContent({
   workspace,

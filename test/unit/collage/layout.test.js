@@ -4,7 +4,7 @@ import { blankCollage } from '@/collage/edits';
 import { equalGridOf, gridLayout, gridOf } from '@/collage/grid';
 import { sum } from '@/collage/layout';
 import { ASPECTS } from '@/collage/model';
-import { pixelsOf } from '@/collage/renditions';
+import { areaOf } from '@/collage/rect';
 import { layOut, resizeScene } from '@/collage/scene';
 import { LONG_EDGES } from '@/collage/settings';
 
@@ -37,7 +37,7 @@ function expectTiled({ cells, frame, spacing }) {
   expect(cells.every(({ width, height }) => width > 0 && height > 0)).toBe(true);
   expect(cells.every((a, i) => cells.slice(0, i).every((b) => apart(a, b) >= spacing))).toBe(true);
   expect(sum(cells.map(({ width, height }) => (width + spacing) * (height + spacing)))).toBe(
-    pixelsOf(frame),
+    areaOf(frame),
   );
 }
 

@@ -6,8 +6,7 @@ import { CENTRED, cropWindow, nudged, pinched } from '@/collage/framing';
 import { gridLayout } from '@/collage/grid';
 import { ASPECTS, BASIC_ASPECTS, FITS } from '@/collage/model';
 import { mirrored, rotated } from '@/collage/orientation';
-import { wholeOf } from '@/collage/rect';
-import { pixelsOf } from '@/collage/renditions';
+import { areaOf, wholeOf } from '@/collage/rect';
 import { layOut, placeCells, uprightPicture } from '@/collage/scene';
 import { LONG_EDGES } from '@/collage/settings';
 
@@ -108,8 +107,8 @@ test('any picture stays inside its photo and its cell, undistorted, and the tile
       const skew = Math.abs(rounded.width * shape.height - rounded.height * shape.width);
       if (input.fit !== 'fill') expect(skew).toBeLessThanOrEqual(shape.width + shape.height);
     }
-    expect(pictures.reduce((sum, { rect }) => sum + pixelsOf(rect), 0)).toBeLessThanOrEqual(
-      pixelsOf(size),
+    expect(pictures.reduce((sum, { rect }) => sum + areaOf(rect), 0)).toBeLessThanOrEqual(
+      areaOf(size),
     );
   };
   assert(property(anything, holds), { seed: 12, numRuns: 2000 });

@@ -52,7 +52,6 @@ export const ProjectThumb = memo(function ProjectThumb({
       <View>
         <CollageView
           scene={scene}
-
           sourceOf={({ photo }) => {
             const uri = thumbs[photo.id];
             return uri ? { uri } : null;

@@ -112,7 +112,6 @@ export function useCellGestures(origin: Point, enabled: boolean): CellGestures {
     const pan = Gesture.Pan()
       .withTestId('cell-drag')
       .enabled(enabled)
-
       .minDistance(STILL_DISTANCE)
       .onTouchesDown(yieldToPinch)
       .onBegin(({ x, y }) => {

@@ -91,7 +91,6 @@ export function useFramingGesture(
     const manual = Gesture.Manual()
       .withTestId('framing')
       .enabled(enabled)
-
       .onTouchesDown((event, manager) => {
         if (event.numberOfTouches === 1) scheduleOnRN(reset);
         // A second finger ends a swap that is under way, and starts nothing.

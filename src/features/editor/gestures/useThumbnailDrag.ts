@@ -104,7 +104,6 @@ export function useThumbnailDrag(
     const drag = (held: boolean): PanGesture =>
       Gesture.Pan()
         .enabled(enabled)
-
         .onBegin(({ absoluteX: x, absoluteY: y }) => {
           progress.set({ start: { x, y }, restingAt: { x, y }, placing: false, moved: false });
           scheduleOnRN(reset);

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { dotsPerInch, isPaper } from '@/collage/aspects';
 import type { Collage } from '@/collage/model';
+import { longEdgeOf } from '@/collage/rect';
 import type { Scene } from '@/collage/scene';
 import { exportBackground } from '@/collage/settings';
 import { collageOf, importingIds } from '@/collage/workspace';
@@ -30,7 +31,7 @@ import type { ExportFlow } from '../hooks/useExport';
 
 /** The file's size, its resolution on paper, and any cells that it leaves empty. */
 function describe({ aspect, cells }: Collage, { size }: Scene): string {
-  const dpi = isPaper(aspect) && dotsPerInch(aspect, Math.max(size.width, size.height));
+  const dpi = isPaper(aspect) && dotsPerInch(aspect, longEdgeOf(size));
   const format = [
     t('export.format', { ...size }),
     dpi && t('export.resolution', { paper: aspectLabel(aspect), dpi }),

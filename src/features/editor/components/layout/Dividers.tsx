@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { dividerAt, placeHandles } from '@/collage/dividerHandles';
 import { dividersOf, moveDivider, snapDivider, SPAN, type Divider } from '@/collage/dividers';
 import type { Point } from '@/collage/model';
-import { inset } from '@/collage/rect';
+import { squareAround } from '@/collage/rect';
 import type { Scene } from '@/collage/scene';
 import { Adjustable } from '@/components/Adjustable';
 import { absoluteRect } from '@/components/collage/absoluteRect';
@@ -72,7 +72,6 @@ export function Dividers({ scene, scale, origin }: Props): ReactElement {
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-
         .minDistance(2)
         .maxPointers(1)
         .onBegin(({ x, y }) => scheduleOnRN(grab, { x, y }))
@@ -89,7 +88,7 @@ export function Dividers({ scene, scale, origin }: Props): ReactElement {
           const percent = frame[SPAN[axis]] / 100;
           const percentOf = (at: number): number => (at - frame[axis]) / percent;
           const value = Math.round(percentOf(position));
-          const centre = { x: origin.x + x * scale, y: origin.y + y * scale, width: 0, height: 0 };
+          const centre = { x: origin.x + x * scale, y: origin.y + y * scale };
           return (
             <Adjustable
               key={index}
@@ -103,7 +102,7 @@ export function Dividers({ scene, scale, origin }: Props): ReactElement {
               onChange={(next) =>
                 move(divider, frame[axis] + next * percent, (KEY_STEP_PERCENT * percent) / 2)
               }
-              style={[absoluteRect(inset(centre, -TOUCH / 2)), styles.target]}
+              style={[absoluteRect(squareAround(centre, TOUCH / 2)), styles.target]}
             >
               <View style={[styles.handle, styles[axis]]} />
             </Adjustable>

@@ -35,23 +35,14 @@ export const Suggestions = memo(function Suggestions(): ReactElement | null {
     useEditor((state) => (waiting ? null : shownCollage(state).aspect)),
     null,
   );
-  const suggestions = useMemo(
-    () =>
-      (aspect ? suggestionsFor(content, aspect) : []).map(({ layout, kind }) => {
-        const collage = {
-          ...content.collage,
-          layout,
-          cells: placements,
-          aspect: aspect ?? content.collage.aspect,
-        };
-        return {
-          layout,
-          kind,
-          scene: scaleScene(layOut({ ...content, collage }, longEdge, canvas), side / longEdge),
-        };
-      }),
-    [content, placements, aspect, longEdge, canvas, side],
-  );
+  const suggestions = useMemo(() => {
+    if (!aspect) return [];
+    return suggestionsFor(content, aspect).map(({ layout, kind }) => {
+      const collage = { ...content.collage, layout, cells: placements, aspect };
+      const scene = scaleScene(layOut({ ...content, collage }, longEdge, canvas), side / longEdge);
+      return { layout, kind, scene };
+    });
+  }, [content, placements, aspect, longEdge, canvas, side]);
   const chosen = useEditor((state) => {
     const { layout, cells } = shownCollage(state);
     return cells.every(Boolean) ? suggestions.findIndex((each) => equal(each.layout, layout)) : -1;

@@ -87,7 +87,6 @@ export const Thumbnail = memo(function Thumbnail({
               <Image
                 source={{ uri }}
                 cachePolicy="memory"
-
                 accessibilityLabel=""
                 style={StyleSheet.absoluteFill}
               />
